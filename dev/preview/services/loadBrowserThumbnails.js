@@ -1,0 +1,38 @@
+import { AppError } from '@stowreel/contract';
+import { createStore, del, entries, get, set } from 'idb-keyval';
+import { createStatusError, THUMBNAIL_ERROR_CODES } from '../../../services/downloadErrors.js';
+
+// Fails to load as an image, like the path of an absent file on a phone.
+const ABSENT_FILE_URI = 'data:,';
+
+/** `getThumbnailUri` is synchronous, so every stored picture gets its object URL in advance. */
+export async function loadBrowserThumbnails() {
+  const thumbnailStore = createStore('stowreel-thumbnails', 'thumbnails');
+  const storedThumbnails = await entries(thumbnailStore);
+  const urisById = new Map(storedThumbnails.map(([id, blob]) => [id, URL.createObjectURL(blob)]));
+
+  return {
+    getThumbnailUri: (id) => urisById.get(id) ?? ABSENT_FILE_URI,
+    hasThumbnail: (id) => urisById.has(id),
+
+    async downloadThumbnail({ id, url, headers }) {
+      const response = await fetch(url, { headers }).catch((cause) => {
+        throw new AppError('network', 'The thumbnail request failed.', { cause });
+      });
+      if (!response.ok) throw createStatusError(response.status, THUMBNAIL_ERROR_CODES);
+      const blob = await response.blob();
+      await set(id, blob, thumbnailStore);
+      urisById.set(id, URL.createObjectURL(blob));
+    },
+
+    async readThumbnail(id) {
+      const blob = await get(id, thumbnailStore);
+      return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+    },
+
+    async deleteThumbnail(id) {
+      urisById.delete(id);
+      await del(id, thumbnailStore);
+    },
+  };
+}
