@@ -1,0 +1,3 @@
+export function AccountSheet() {
+  return null;
+}

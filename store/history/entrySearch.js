@@ -1,0 +1,74 @@
+// Listed by block, because \p{M} would also remove the vowel signs that spell Devanagari words.
+const LATIN_ACCENTS = /[\u0300-\u036F]/g;
+const ARABIC_MARKS_AND_TATWEEL = /[\u0610-\u061A\u064B-\u065F\u0670\u06D6-\u06ED\u0640]/g;
+const INVISIBLE_CHARACTERS = /\p{Cf}|\uFE0F/gu;
+// Arabic-Indic, Urdu and Devanagari digits.
+const LOCAL_DIGITS = /[٠-٩۰-۹०-९]/g;
+const ZERO_CODE_POINTS = [0x0966, 0x06f0, 0x0660];
+
+// Variants that Unicode does not decompose, and that keyboards type differently.
+const BASE_LETTERS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '\u0671': '\u0627', // Alef wasla to alef.
+  '\u0649': '\u064A', // Alef maksura to yeh.
+  '\u06CC': '\u064A', // Farsi yeh to yeh.
+  '\u06A9': '\u0643', // Keheh to kaf.
+};
+const LETTER_VARIANTS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+
+const searchTextCache = new WeakMap();
+
+function convertToAsciiDigit(digit) {
+  const codePoint = digit.codePointAt(0);
+  return String(codePoint - ZERO_CODE_POINTS.find((zero) => zero <= codePoint));
+}
+
+function foldText(text) {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(LATIN_ACCENTS, '')
+    .replace(ARABIC_MARKS_AND_TATWEEL, '')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LOCAL_DIGITS, convertToAsciiDigit)
+    .replace(LETTER_VARIANTS, (letter) => BASE_LETTERS[letter]);
+}
+
+/** Returns the folded title and site of `entry`, computed once per entry object. */
+export function getSearchText(entry) {
+  if (!searchTextCache.has(entry)) {
+    searchTextCache.set(entry, foldText(`${entry.title.trim()}\n${entry.site}`));
+  }
+  return searchTextCache.get(entry);
+}
+
+/** Keeps the entries that contain every word of `query`. A null `site` or `quality` means any. */
+export function filterEntries(entries, { query, site, quality }) {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  return entries.filter(
+    (entry) =>
+      (!site || entry.site === site) &&
+      (!quality || entry.quality === quality) &&
+      words.every((word) => getSearchText(entry).includes(word)),
+  );
+}
+
+/** Returns the distinct values of `field` in `entries`, most frequent first. */
+export function listFieldValues(entries, field) {
+  const countsByValue = new Map();
+  for (const entry of entries) {
+    countsByValue.set(entry[field], (countsByValue.get(entry[field]) ?? 0) + 1);
+  }
+  return [...countsByValue].sort((first, second) => second[1] - first[1]).map(([value]) => value);
+}
