@@ -1,0 +1,74 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './AppText.jsx';
+import { Button } from './Button.jsx';
+import { Icon } from './Icon.jsx';
+import { Overlay } from './Overlay.jsx';
+
+/** Shown while mounted. `actions` are Button props; a button that calls `onClose` follows them. */
+export function AlertDialog({
+  icon,
+  title,
+  message,
+  isDestructive = false,
+  actions = [],
+  closeLabel,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+          contentContainerClassName="grow items-center justify-center p-4"
+        >
+          <View
+            onAccessibilityEscape={onClose}
+            className="w-full max-w-[360px] gap-4 rounded-3xl border border-outline bg-panel p-6"
+          >
+            {icon && (
+              <View
+                className={clsx(
+                  'size-14 items-center justify-center self-center rounded-full',
+                  isDestructive ? 'bg-danger-tint' : 'bg-tint',
+                )}
+              >
+                <Icon name={icon} tone={isDestructive ? 'danger' : 'accent'} />
+              </View>
+            )}
+            <View className="gap-2">
+              <AppText role="heading" variant="dialogTitle" className="text-center">
+                {title}
+              </AppText>
+              <AppText tone="soft" className="text-center">
+                {message}
+              </AppText>
+            </View>
+            {children}
+            <View className="gap-2">
+              {actions.map((action) => (
+                <Button
+                  key={action.label}
+                  variant={isDestructive ? 'danger' : 'primary'}
+                  {...action}
+                />
+              ))}
+              <Button
+                variant="neutral"
+                label={closeLabel ?? t('common.cancel')}
+                onPress={onClose}
+              />
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}

@@ -1,0 +1,21 @@
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ThemeScope } from '../style/ThemeProvider.jsx';
+
+/** A transparent window above the navigator, shown while mounted. Android's Back calls `onClose`. */
+export function Overlay({ label, onClose, children }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <ThemeScope>{children}</ThemeScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

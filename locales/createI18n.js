@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/ar.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/hi.js';
+import '@formatjs/intl-pluralrules/locale-data/ur.js';
+import { createInstance } from 'i18next';
+import { DEFAULT_LANGUAGE, selectLanguageTag, SENTENCES_BY_LANGUAGE } from './languages.js';
+
+export function createI18n(preferredTags) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: selectLanguageTag(preferredTags),
+    fallbackLng: DEFAULT_LANGUAGE,
+    resources: Object.fromEntries(
+      Object.entries(SENTENCES_BY_LANGUAGE).map(([code, translation]) => [code, { translation }]),
+    ),
+    initAsync: false,
+    // Sentences go into Text components and notifications, which never parse markup.
+    interpolation: { escapeValue: false },
+    showSupportNotice: false,
+  });
+  return i18n;
+}
