@@ -1,0 +1,34 @@
+import { quotaSchema, serverConfigSchema, timestampSchema, userSchema } from '@stowreel/contract';
+import { z } from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createSingleRecordStore } from './createSingleRecordStore.js';
+
+const recordSchema = z.object({
+  user: userSchema.nullable().catch(null),
+  quota: quotaSchema.nullable().catch(null),
+  lastQuotaSync: timestampSchema.nullable().catch(null),
+  serverConfig: serverConfigSchema.nullable().catch(null),
+  sessionExpired: z.boolean().catch(false),
+});
+
+/** What the server and the device last reported. Tokens are in the keychain, never here. */
+export function createSessionStore({ storage, clock }) {
+  const getTimestamp = () => new Date(clock.now()).toISOString();
+
+  return createSingleRecordStore({ storage, name: 'session', recordSchema }, (update, get) => ({
+    isOnline: true,
+    isMetered: false,
+    galleryPermission: 'undetermined',
+
+    recordProfile: ({ user, quota }) => update({ user, quota, lastQuotaSync: getTimestamp() }),
+    recordQuota(quota) {
+      // Every job poll repeats the quota, and a progress tick must not write to storage.
+      if (!shallow(quota, get().quota)) update({ quota, lastQuotaSync: getTimestamp() });
+    },
+    recordServerConfig: (serverConfig) => update({ serverConfig }),
+    recordNetworkState: ({ isOnline, isMetered }) => update({ isOnline, isMetered }),
+    recordGalleryPermission: (galleryPermission) => update({ galleryPermission }),
+    markSessionExpired: () => update({ sessionExpired: true }),
+    dismissSessionExpired: () => update({ sessionExpired: false }),
+  }));
+}
