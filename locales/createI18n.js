@@ -1,9 +1,5 @@
 // Hermes has no Intl.PluralRules.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/ar.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/hi.js';
-import '@formatjs/intl-pluralrules/locale-data/ur.js';
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { DEFAULT_LANGUAGE, selectLanguageTag, SENTENCES_BY_LANGUAGE } from './languages.js';
 

@@ -53,7 +53,7 @@ function mixTint(color, pageColor) {
 /** Returns the color of each role. tailwind.config.cjs lists the same roles as classes. */
 export function createPalette(scheme, accentName) {
   const colors = SCHEME_COLORS[scheme];
-  const accent = ACCENTS[accentName][scheme];
+  const accent = (ACCENTS[accentName] ?? ACCENTS.magenta)[scheme];
   return {
     ...colors,
     accent,
