@@ -1,0 +1,62 @@
+import { hasEncryptedTrack, readFileBox } from './mp4Boxes.js';
+import { selectAudioTrack, selectVideoTrack } from './probedTracks.js';
+import { buildInputArguments } from './runFfmpeg.js';
+import { runTool, ToolError } from './runTool.js';
+
+// Enough to find a track whose first packet comes minutes into an MPEG-TS or FLV file.
+const DEEP_SCAN_ARGUMENTS = ['-probesize', '100M', '-analyzeduration', '300M'];
+const PACKET_ARGUMENTS = ['-show_entries', 'packet=stream_index,size,pts_time,duration_time,flags'];
+
+async function runFfprobe({ filePath, isDeepScan, packetIntervals, signal }) {
+  const args = [
+    ...['-loglevel', 'error', '-print_format', 'json', '-show_format', '-show_streams'],
+    ...(isDeepScan ? DEEP_SCAN_ARGUMENTS : []),
+    ...(packetIntervals ? [...PACKET_ARGUMENTS, '-read_intervals', packetIntervals] : []),
+    ...buildInputArguments(filePath),
+  ];
+  try {
+    const { stdout } = await runTool('ffprobe', args, { signal });
+    return JSON.parse(stdout);
+  } catch (error) {
+    if (error instanceof ToolError && error.exitCode > 0) return null;
+    throw error;
+  }
+}
+
+async function detectEncryption({ filePath, container, streams, signal }) {
+  if (container === 'mov') return hasEncryptedTrack(await readFileBox(filePath, 'moov', signal));
+  return streams.some((stream) => stream.tags?.enc_key_id);
+}
+
+function parsePacket(packet) {
+  return {
+    trackIndex: packet.stream_index,
+    sizeBytes: Number(packet.size),
+    timeSec: packet.pts_time ? Number(packet.pts_time) : null,
+    durationSec: Number(packet.duration_time ?? 0),
+    isKeyframe: packet.flags.startsWith('K'),
+  };
+}
+
+/**
+ * Describes the media file at `filePath`, which may be incomplete. Resolves to null if ffprobe
+ * cannot read it. `container` is the demuxer's name: `mov` covers MP4, and `matroska` WebM.
+ * Durations are the ones that the file declares, and can be wrong. `packets` lists those within
+ * `packetIntervals`, which has the syntax of ffprobe's `-read_intervals`.
+ */
+export async function probeMedia({ filePath, isDeepScan, packetIntervals, signal }) {
+  const report = await runFfprobe({ filePath, isDeepScan, packetIntervals, signal });
+  if (!report) return null;
+  const { format, streams, packets = [] } = report;
+  const [container] = format.format_name.split(',');
+  return {
+    container,
+    title: format.tags?.title ?? format.tags?.TITLE ?? null,
+    startSec: Number(format.start_time ?? 0),
+    durationSec: Number(format.duration) || null,
+    isEncrypted: await detectEncryption({ filePath, container, streams, signal }),
+    video: selectVideoTrack(streams),
+    audio: selectAudioTrack(streams),
+    packets: packets.map(parsePacket),
+  };
+}
