@@ -3,8 +3,7 @@ import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
 import {
   createStatusError,
   RANGE_NOT_SATISFIABLE,
-  VIDEO_ERROR_CODES,
-} from '../../../services/downloadErrors.js';
+} from '../../../services/transfer/httpStatusErrors.js';
 
 // Each received chunk is one record, keyed [downloadId, offset], so a reload keeps partial files.
 const chunkStore = createStore('stowreel-transfers', 'chunks');
@@ -34,7 +33,7 @@ async function fetchRemainingBytes({ downloadId, url, signal, onProgress }) {
     await deleteFile(downloadId);
     bytesDone = 0;
   }
-  if (!response.ok) throw createStatusError(response.status, VIDEO_ERROR_CODES);
+  if (!response.ok) throw createStatusError(response.status);
 
   const totalBytes = bytesDone + Number(response.headers.get('Content-Length'));
   for await (const chunk of response.body) {

@@ -1,6 +1,5 @@
-import { AppError } from '@stowreel/contract';
 import { createStore, del, entries, get, set } from 'idb-keyval';
-import { createStatusError, THUMBNAIL_ERROR_CODES } from '../../../services/downloadErrors.js';
+import { fetchThumbnail } from '../../../services/thumbnails/fetchThumbnail.js';
 
 // Fails to load as an image, like the path of an absent file on a phone.
 const ABSENT_FILE_URI = 'data:,';
@@ -16,11 +15,7 @@ export async function loadBrowserThumbnails() {
     hasThumbnail: (id) => urisById.has(id),
 
     async downloadThumbnail({ id, url, headers }) {
-      const response = await fetch(url, { headers }).catch((cause) => {
-        throw new AppError('network', 'The thumbnail request failed.', { cause });
-      });
-      if (!response.ok) throw createStatusError(response.status, THUMBNAIL_ERROR_CODES);
-      const blob = await response.blob();
+      const blob = new Blob([await fetchThumbnail({ url, headers })], { type: 'image/jpeg' });
       await set(id, blob, thumbnailStore);
       urisById.set(id, URL.createObjectURL(blob));
     },

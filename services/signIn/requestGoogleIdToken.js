@@ -1,7 +1,9 @@
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
+import { discovery } from 'expo-auth-session/providers/google';
 
-/** Runs the authorization code flow with PKCE. Returns the ID token, or null if the user cancels. */
-export async function requestOpenIdToken({ discovery, clientId, redirectUri, nonce }) {
+/** Runs the authorization code flow with PKCE in the system browser. Returns null on cancel. */
+export async function requestGoogleIdToken({ applicationId, clientId, nonce }) {
+  const redirectUri = `${applicationId}:/oauthredirect`;
   const request = new AuthRequest({
     clientId,
     redirectUri,

@@ -2,7 +2,7 @@ import { AppError } from '@stowreel/contract';
 
 export const RANGE_NOT_SATISFIABLE = 416;
 
-export const VIDEO_ERROR_CODES = {
+const ERROR_CODES_BY_STATUS = {
   403: 'gone',
   409: 'job_failed',
   410: 'gone',
@@ -11,9 +11,7 @@ export const VIDEO_ERROR_CODES = {
   429: 'rate_limited',
 };
 
-export const THUMBNAIL_ERROR_CODES = { 401: 'unauthorized', 404: 'not_found' };
-
-export function createStatusError(status, errorCodesByStatus) {
-  const code = errorCodesByStatus[status] ?? 'server_error';
+export function createStatusError(status) {
+  const code = ERROR_CODES_BY_STATUS[status] ?? 'server_error';
   return new AppError(code, `The file request returned HTTP ${status}.`, { status });
 }
