@@ -59,7 +59,7 @@ export const jobSchema = z.object({
 export const resolveRequestSchema = z.object({ url: z.string(), item: itemSchema.nullish() });
 
 export const jobRequestSchema = z.object({
-  jobToken: z.string().min(1).max(200),
+  jobToken: z.string().regex(/^[ -~]{1,200}$/),
   quality: qualitySchema,
   id: z.uuid().optional(),
 });

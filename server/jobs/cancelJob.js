@@ -1,0 +1,33 @@
+import { HOUR_MS } from '../durations.js';
+import { deleteJobObjects } from './deleteJobObjects.js';
+import { reserveJobId } from './jobIds.js';
+import { enqueueRunnableJobs, lockUser } from './scheduling.js';
+
+/** Deletes the job and its object. The worker stops when it is notified of the deleted row. */
+export async function cancelJob(context, { jobId, userId }) {
+  const { database, rateLimiter, limits } = context;
+  const deletedJobs = await database.transaction().execute(async (trx) => {
+    const userExists = await lockUser(trx, userId);
+    if (!userExists) return [];
+
+    // A cancel can overtake its POST /jobs. Reserving the id makes that request fail uncounted.
+    const isUnknownId = await reserveJobId(trx, { jobId, userId });
+    if (isUnknownId) {
+      const max = limits.unknownJobCancelsPerUserPerHour;
+      await rateLimiter.consume(
+        { name: 'unknown_job_cancels', key: userId, max, windowMs: HOUR_MS },
+        trx,
+      );
+    }
+
+    const rows = await trx
+      .deleteFrom('jobs')
+      .where('id', '=', jobId)
+      .where('userId', '=', userId)
+      .returning('objectKey')
+      .execute();
+    await enqueueRunnableJobs(trx, userId);
+    return rows;
+  });
+  await deleteJobObjects(context, deletedJobs);
+}

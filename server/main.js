@@ -1,0 +1,3 @@
+import { runProcess } from './runProcess.js';
+
+await runProcess();
