@@ -21,6 +21,9 @@ export function createSessionStore({ storage, clock }) {
     galleryPermission: 'undetermined',
 
     recordProfile: ({ user, quota }) => update({ user, quota, lastQuotaSync: getTimestamp() }),
+    recordUser(user) {
+      if (!shallow(user, get().user)) update({ user });
+    },
     recordQuota(quota) {
       // Every job poll repeats the quota, and a progress tick must not write to storage.
       if (!shallow(quota, get().quota)) update({ quota, lastQuotaSync: getTimestamp() });
@@ -28,7 +31,7 @@ export function createSessionStore({ storage, clock }) {
     recordServerConfig: (serverConfig) => update({ serverConfig }),
     recordNetworkState: ({ isOnline, isMetered }) => update({ isOnline, isMetered }),
     recordGalleryPermission: (galleryPermission) => update({ galleryPermission }),
-    markSessionExpired: () => update({ sessionExpired: true }),
+    markSessionExpired: () => update({ user: null, sessionExpired: true }),
     dismissSessionExpired: () => update({ sessionExpired: false }),
   }));
 }

@@ -1,0 +1,73 @@
+import { AppError } from '@stowreel/contract';
+import {
+  canRetryDownload,
+  getAvailableQuota,
+  hasConfirmedJob,
+  isUnfinishedDownload,
+} from '../../store/selectors.js';
+import { getPageItemFields, getVideoFields, isSameVideo } from './videoFields.js';
+
+export function createEnqueueActions({ services, stores, permissions, downloadActions }) {
+  const getDownloads = () => stores.downloads.getState().items;
+
+  function findDuplicate(videoFields) {
+    return getDownloads()
+      .filter((download) => isUnfinishedDownload(download) || canRetryDownload(download))
+      .find(
+        (download) =>
+          download.quality === videoFields.quality && isSameVideo(download, videoFields),
+      );
+  }
+
+  function needsQuota(videoFields) {
+    const duplicate = findDuplicate(videoFields);
+    return !duplicate || (duplicate.state === 'failed' && !hasConfirmedJob(duplicate));
+  }
+
+  function assertQuota(requiredCount) {
+    const { remaining } = getAvailableQuota({
+      quota: stores.session.getState().quota,
+      downloads: getDownloads(),
+      nowMs: services.clock.now(),
+    });
+    if (requiredCount > remaining) {
+      throw new AppError('quota_exceeded', `${requiredCount} downloads exceed ${remaining} left.`);
+    }
+  }
+
+  /** A video that is already listed at this quality continues instead of being added again. */
+  function enqueueVideo(videoFields) {
+    const duplicate = findDuplicate(videoFields);
+    if (duplicate) {
+      downloadActions.retryDownload(duplicate.id);
+      downloadActions.resumeDownload(duplicate.id);
+      return duplicate.id;
+    }
+    const id = services.createId();
+    stores.downloads.getState().addDownload({
+      ...videoFields,
+      id,
+      userId: stores.session.getState().user?.id,
+      createdAt: new Date(services.clock.now()).toISOString(),
+    });
+    return id;
+  }
+
+  /** Queues all of `videos`, or none when they exceed the quota. Returns the download ids. */
+  function enqueueVideos(videos) {
+    assertQuota(videos.filter(needsQuota).length);
+    permissions.requestPermissions();
+    return videos.map(enqueueVideo);
+  }
+
+  async function enqueueDownload(videoInfo, quality) {
+    const [id] = enqueueVideos([getVideoFields(videoInfo, quality)]);
+    return id;
+  }
+
+  async function enqueueItems(videoInfo, itemNumbers, quality) {
+    return enqueueVideos(itemNumbers.map((item) => getPageItemFields(videoInfo, item, quality)));
+  }
+
+  return { enqueueDownload, enqueueItems };
+}

@@ -1,0 +1,36 @@
+import { buildFallbackFileName, buildFileName } from '@stowreel/contract';
+
+async function saveWithFileName(task, fileName) {
+  const { gallery, clock } = task.services;
+  await task.saveCheckpoint({ saveAttempt: { fileName, startedAtMs: clock.now() } });
+  return gallery.saveVideo({ downloadId: task.id, fileName });
+}
+
+async function createGalleryAsset(task) {
+  const { title, quality } = task.getDownload();
+  const fileName = buildFileName(title, quality);
+  if (fileName) {
+    try {
+      return await saveWithFileName(task, fileName);
+    } catch (error) {
+      if (error.code !== 'save_failed') throw error;
+    }
+  }
+  return saveWithFileName(task, buildFallbackFileName(task.services.clock.now()));
+}
+
+export async function saveToGallery(task) {
+  await task.saveCheckpoint({ galleryAssetId: await createGalleryAsset(task) });
+}
+
+/** The app can be killed after the gallery took the video and before its id was stored. */
+export async function recoverInterruptedSave(task) {
+  const { saveAttempt, galleryAssetId, sizeBytes } = task.getDownload();
+  if (!saveAttempt || galleryAssetId) return;
+  const foundAssetId = await task.services.gallery.findSavedVideo({
+    fileName: saveAttempt.fileName,
+    sizeBytes,
+    since: saveAttempt.startedAtMs,
+  });
+  await task.saveCheckpoint({ galleryAssetId: foundAssetId });
+}
