@@ -1,3 +1,5 @@
+import { ignoreFailure } from '../ignoreFailure.js';
+
 const DEFAULT_UNDO_TIMEOUT_MS = 8000;
 
 /**
@@ -13,7 +15,7 @@ export function createEntryRemoval({ services, stores, undoTimeoutMs = DEFAULT_U
     const { pendingRemovalId, commitRemoval } = stores.history.getState();
     if (pendingRemovalId && (await commitRemoval())) {
       // A leftover picture is harmless, and the deletion itself is already stored.
-      await Promise.allSettled([services.thumbnails.deleteThumbnail(pendingRemovalId)]);
+      await ignoreFailure(services.thumbnails.deleteThumbnail(pendingRemovalId));
     }
   }
 

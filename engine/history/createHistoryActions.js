@@ -1,3 +1,4 @@
+import { ignoreFailure } from '../ignoreFailure.js';
 import { buildHistoryCsv } from './buildHistoryCsv.js';
 import { createEntryRemoval } from './createEntryRemoval.js';
 
@@ -17,10 +18,22 @@ export function createHistoryActions({ services, stores, undoTimeoutMs }) {
     return removal.commitPendingRemoval();
   }
 
-  /** An entry that was saved on another phone has no gallery asset here. */
+  /** Never rejects, because the store keeps a failure in `loadError`. */
+  function retryLoad() {
+    return ignoreFailure(stores.history.getState().load());
+  }
+
+  /** Returns null until sync has fetched the picture, so that no view caches a failed load. */
+  function getThumbnailUri({ id, pendingThumbnail }) {
+    return pendingThumbnail === 'download' ? null : services.thumbnails.getThumbnailUri(id);
+  }
+
   async function callWithAssetId(entryId, callGallery) {
     const assetId = stores.history.getState().getEntry(entryId)?.galleryAssetId;
-    return assetId ? callGallery(assetId) : { status: 'missing' };
+    // An entry that was saved on another phone has no gallery asset here.
+    if (!assetId) return { status: 'missing' };
+    // A failed call does not show that the file is gone.
+    return callGallery(assetId).catch(() => ({ status: 'unreadable' }));
   }
 
   /** Resolves to `{status: 'opened' | 'playable' | 'missing' | 'unreadable', uri?}`. */
@@ -44,13 +57,23 @@ export function createHistoryActions({ services, stores, undoTimeoutMs }) {
 
   /** Removes this phone's copy. The account's history and the gallery files stay. */
   async function clearLocalHistory() {
-    const history = stores.history.getState();
     // Records under an unreadable key are removed too; only their pictures cannot be found.
-    await Promise.allSettled([history.load(), removal.commitPendingRemoval()]);
-    const { entries } = stores.history.getState();
-    await history.clearRecords();
+    await retryLoad();
+    await removal.commitPendingRemoval();
+    const { entries, clearRecords } = stores.history.getState();
+    await clearRecords();
     await Promise.allSettled(entries.map(({ id }) => services.thumbnails.deleteThumbnail(id)));
   }
 
-  return { ...removal, start, stop, playEntry, shareEntry, exportEntries, clearLocalHistory };
+  return {
+    ...removal,
+    start,
+    stop,
+    retryLoad,
+    getThumbnailUri,
+    playEntry,
+    shareEntry,
+    exportEntries,
+    clearLocalHistory,
+  };
 }

@@ -53,22 +53,25 @@ export function getSearchText(entry) {
   return searchTextCache.get(entry);
 }
 
+/** A video saved as Best at 720 lines has a 720p badge, so it matches both filters. */
+function hasQuality(entry, quality) {
+  return entry.quality === quality || `${entry.height}p` === quality;
+}
+
 /** Keeps the entries that contain every word of `query`. A null `site` or `quality` means any. */
 export function filterEntries(entries, { query, site, quality }) {
   const words = foldText(query).split(/\s+/).filter(Boolean);
   return entries.filter(
     (entry) =>
       (!site || entry.site === site) &&
-      (!quality || entry.quality === quality) &&
+      (!quality || hasQuality(entry, quality)) &&
       words.every((word) => getSearchText(entry).includes(word)),
   );
 }
 
-/** Returns the distinct values of `field` in `entries`, most frequent first. */
-export function listFieldValues(entries, field) {
-  const countsByValue = new Map();
-  for (const entry of entries) {
-    countsByValue.set(entry[field], (countsByValue.get(entry[field]) ?? 0) + 1);
-  }
-  return [...countsByValue].sort((first, second) => second[1] - first[1]).map(([value]) => value);
+/** Returns the distinct sites of `entries`, most frequent first. */
+export function listSites(entries) {
+  const countsBySite = new Map();
+  for (const { site } of entries) countsBySite.set(site, (countsBySite.get(site) ?? 0) + 1);
+  return [...countsBySite].sort((first, second) => second[1] - first[1]).map(([site]) => site);
 }

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RemovableVideoRow } from '../../../components/RemovableVideoRow.jsx';
+import { useEngine, useFormatters } from '../../appContext.js';
+
+export const EntryRow = memo(function EntryRowContent({ entry, onReveal }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const engine = useEngine();
+  const { formatDay, formatDetails, formatQuality, formatSize, formatVideoDuration } =
+    useFormatters();
+
+  return (
+    <View className="px-4 pb-2">
+      <RemovableVideoRow
+        id={entry.id}
+        testID="history-row"
+        title={entry.title}
+        thumbnailUri={engine.history.getThumbnailUri(entry)}
+        qualityLabel={formatQuality(entry)}
+        durationLabel={formatVideoDuration(entry.durationSec)}
+        details={[
+          entry.site,
+          formatDetails([formatSize(entry.sizeBytes), formatDay(entry.savedAt)]),
+        ]}
+        removeLabel={t('history.remove')}
+        onRemove={() => engine.history.removeEntry(entry.id)}
+        onReveal={onReveal}
+        onPress={() => navigation.navigate('VideoDetail', { entryId: entry.id })}
+      />
+    </View>
+  );
+});

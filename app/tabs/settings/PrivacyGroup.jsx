@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DividedPanel } from '../../../components/DividedPanel.jsx';
+import { SettingsRow } from '../../../components/SettingsRow.jsx';
+import { DeletionDialog } from '../../sheets/account/DeletionDialog.jsx';
+import { useHasAccount } from '../../sheets/account/useHasAccount.js';
+import { ServerPageRow } from './ServerPageRow.jsx';
+
+export function PrivacyGroup() {
+  const { t } = useTranslation();
+  const hasAccount = useHasAccount();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  return (
+    <View>
+      <DividedPanel heading={t('settings.privacy')}>
+        <SettingsRow
+          icon="eye-off"
+          title={t('settings.noTracking')}
+          note={t('settings.noTrackingNote')}
+        />
+        <SettingsRow
+          icon="server"
+          title={t('settings.serverCopies')}
+          note={t('settings.serverCopiesNote')}
+        />
+        <SettingsRow
+          icon="smartphone"
+          title={t('settings.historyPrivacy')}
+          note={t('settings.historyPrivacyNote')}
+        />
+        <ServerPageRow icon="file-text" title={t('settings.privacyPage')} path="/privacy" />
+        {!hasAccount && (
+          <SettingsRow
+            isDestructive
+            role="button"
+            icon="trash-2"
+            title={t('account.deleteGuest')}
+            onPress={() => setIsDialogOpen(true)}
+          />
+        )}
+      </DividedPanel>
+      {isDialogOpen && <DeletionDialog userKind="guest" onClose={() => setIsDialogOpen(false)} />}
+    </View>
+  );
+}
