@@ -38,6 +38,8 @@ export const ERROR_REASONS = [
   'source_unreachable',
   'damaged',
   'busy',
+  // Raised only on the phone.
+  'server_unreachable',
 ];
 
 /**

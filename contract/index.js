@@ -1,3 +1,4 @@
+export * from './digits.js';
 export * from './errors.js';
 export * from './fileNames.js';
 export * from './historyConflicts.js';
