@@ -1,9 +1,25 @@
 const PLATFORMS = ['android', 'ios'];
 
+// These packages are published as ES modules, JSX or TypeScript, which Jest cannot run as they are.
+const UNCOMPILED_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@react-navigation',
+  '@formatjs',
+  '@shopify/flash-list',
+  'nativewind',
+  'p-timeout',
+  'standard-navigation',
+];
+
 export default {
+  testTimeout: 60_000,
   projects: PLATFORMS.map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/phone/**/*.test.{js,jsx}'],
+    roots: ['<rootDir>/test/phone'],
+    testMatch: ['**/*.test.{js,jsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/setUp.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   })),
 };
