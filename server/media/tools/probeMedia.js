@@ -1,7 +1,7 @@
-import { hasEncryptedTrack, readFileBox } from './mp4Boxes.js';
+import { findBoxes, hasEncryptedTrack, readFileBox } from './mp4Boxes.js';
 import { selectAudioTrack, selectVideoTrack } from './probedTracks.js';
 import { buildInputArguments } from './runFfmpeg.js';
-import { runTool, ToolError } from './runTool.js';
+import { isInputRejection, runTool } from './runTool.js';
 
 // Enough to find a track whose first packet comes minutes into an MPEG-TS or FLV file.
 const DEEP_SCAN_ARGUMENTS = ['-probesize', '100M', '-analyzeduration', '300M'];
@@ -10,6 +10,7 @@ const PACKET_ARGUMENTS = ['-show_entries', 'packet=stream_index,size,pts_time,du
 async function runFfprobe({ filePath, isDeepScan, packetIntervals, signal }) {
   const args = [
     ...['-loglevel', 'error', '-print_format', 'json', '-show_format', '-show_streams'],
+    ...['-show_data_hash', 'CRC32'],
     ...(isDeepScan ? DEEP_SCAN_ARGUMENTS : []),
     ...(packetIntervals ? [...PACKET_ARGUMENTS, '-read_intervals', packetIntervals] : []),
     ...buildInputArguments(filePath),
@@ -18,14 +19,9 @@ async function runFfprobe({ filePath, isDeepScan, packetIntervals, signal }) {
     const { stdout } = await runTool('ffprobe', args, { signal });
     return JSON.parse(stdout);
   } catch (error) {
-    if (error instanceof ToolError && error.exitCode > 0) return null;
+    if (isInputRejection(error)) return null;
     throw error;
   }
-}
-
-async function detectEncryption({ filePath, container, streams, signal }) {
-  if (container === 'mov') return hasEncryptedTrack(await readFileBox(filePath, 'moov', signal));
-  return streams.some((stream) => stream.tags?.enc_key_id);
 }
 
 function parsePacket(packet) {
@@ -49,12 +45,15 @@ export async function probeMedia({ filePath, isDeepScan, packetIntervals, signal
   if (!report) return null;
   const { format, streams, packets = [] } = report;
   const [container] = format.format_name.split(',');
+  const moov = container === 'mov' ? await readFileBox(filePath, 'moov', signal) : Buffer.alloc(0);
   return {
     container,
     title: format.tags?.title ?? format.tags?.TITLE ?? null,
     startSec: Number(format.start_time ?? 0),
     durationSec: Number(format.duration) || null,
-    isEncrypted: await detectEncryption({ filePath, container, streams, signal }),
+    createdAt: Date.parse(format.tags?.creation_time) || null,
+    isFragmented: findBoxes(moov, ['mvex']).length > 0,
+    isEncrypted: hasEncryptedTrack(moov) || streams.some((stream) => stream.tags?.enc_key_id),
     video: selectVideoTrack(streams),
     audio: selectAudioTrack(streams),
     packets: packets.map(parsePacket),

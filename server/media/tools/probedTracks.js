@@ -23,6 +23,7 @@ function parseCommonFields(stream) {
     codec: stream.codec_name ?? null,
     profile: stream.profile ?? null,
     bitrate: Number(stream.bit_rate) || null,
+    tickSec: parseRatio(stream.time_base),
     startSec,
     durationSec: parseDuration(stream, startSec),
   };
@@ -55,6 +56,7 @@ function parseVideoTrack(stream) {
     displayHeight: isTransposed ? squarePixelWidth : height,
     frameRate: frameRates.find((rate) => rate && rate <= MAX_PLAUSIBLE_FRAME_RATE) ?? null,
     level: stream.level,
+    parameterHash: stream.extradata_hash ?? null,
     pixelFormat: stream.pix_fmt ?? null,
     colorSpace: stream.color_space ?? null,
     colorPrimaries: stream.color_primaries ?? null,

@@ -15,6 +15,7 @@ export class ToolError extends Error {
   constructor(command, { code, exitCode, signal, isMaxBuffer }, stderr) {
     super(`${command} failed with ${code ?? signal ?? `exit code ${exitCode}`}`);
     this.name = 'ToolError';
+    this.code = stderr.includes('No space left on device') ? 'ENOSPC' : code;
     this.exitCode = exitCode;
     this.isOutputTooLarge = isMaxBuffer;
     this.#stderr = stderr;
@@ -24,6 +25,11 @@ export class ToolError extends Error {
   get stderr() {
     return this.#stderr;
   }
+}
+
+/** Whether a tool failed because of its input, rather than a full disk, a kill or a failed start. */
+export function isInputRejection(error) {
+  return error instanceof ToolError && error.exitCode > 0 && !error.code;
 }
 
 function buildEnvironment(overrides) {

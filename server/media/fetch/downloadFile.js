@@ -1,0 +1,138 @@
+import { readFile, rm } from 'node:fs/promises';
+import { pMapIterable } from 'p-map';
+import { AbortError as StopRetryingError } from 'p-retry';
+import { createSourceError } from '../../network/sourceErrors.js';
+import { readFileRange } from '../tools/readFileRange.js';
+import { assertContentRange, createRangeFilter, parseContentRange } from './byteRanges.js';
+import { MAX_CONNECTIONS, PIECE_WINDOW } from './createFetchSession.js';
+import { createHeadTap } from './createHeadTap.js';
+
+const MIN_PIECE_BYTES = 256 * 1024;
+const MAX_PIECE_BYTES = 2 * 1024 ** 2;
+
+/** Splits the bytes from `start` so that every connection gets the same number of pieces. */
+function splitIntoRanges({ start, totalBytes, maxPieceBytes }) {
+  const bytesPerConnection = (totalBytes - start) / MAX_CONNECTIONS;
+  const evenBytes = Math.ceil(bytesPerConnection / Math.ceil(bytesPerConnection / maxPieceBytes));
+  const pieceBytes = Math.min(Math.max(evenBytes, MIN_PIECE_BYTES), maxPieceBytes);
+  const byteRanges = [];
+  for (let offset = start; offset < totalBytes; offset += pieceBytes) {
+    byteRanges.push({ offset, length: Math.min(pieceBytes, totalBytes - offset) });
+  }
+  return byteRanges;
+}
+
+function getValidator({ headers }) {
+  return headers.etag ?? headers['last-modified'];
+}
+
+function createChangedError() {
+  return createSourceError('damaged', 'The source file changed during the download.');
+}
+
+function assertSameVersion(response, firstResponse) {
+  const [version, firstVersion] = [response, firstResponse].map(
+    (candidate) => `${getValidator(candidate)} ${parseContentRange(candidate)?.totalBytes}`,
+  );
+  if (version !== firstVersion) throw new StopRetryingError(createChangedError());
+}
+
+function createProgressStage(totalBytes, onProgress) {
+  return async function* reportProgress(chunks) {
+    let byteCount = 0;
+    for await (const chunk of chunks) {
+      byteCount += chunk.length;
+      if (totalBytes) onProgress(byteCount / totalBytes);
+      yield chunk;
+    }
+  };
+}
+
+/** The stages for the response to the first request, which is a range or else the whole file. */
+function createFirstPieceStages({ session, stream, byteRange, response, onProgress }) {
+  const totalBytes = parseContentRange(response)?.totalBytes;
+  const contentLength = Number(response.headers['content-length']);
+  session.assertWithinByteLimit(totalBytes ?? contentLength);
+  if (response.statusCode !== 206) {
+    return [createProgressStage(contentLength || stream.sizeBytes, onProgress)];
+  }
+  const expectedRange = { offset: 0, length: Math.min(byteRange?.length ?? Infinity, totalBytes) };
+  assertContentRange(response, expectedRange);
+  return [createRangeFilter(expectedRange)];
+}
+
+/** Resolves as soon as the response headers arrive, so that the other ranges can start. */
+function startFirstPiece(options) {
+  const { session, stream, byteRange, onHead } = options;
+  return new Promise((resolve, reject) => {
+    let firstResponse;
+    const pendingPiece = session.fetchPiece({
+      resource: stream,
+      byteRange,
+      position: 0,
+      handleResponse(response) {
+        const stages = createFirstPieceStages({ ...options, response });
+        firstResponse ??= response;
+        assertSameVersion(response, firstResponse);
+        resolve({ firstResponse, pendingPiece });
+        return [...stages, createHeadTap(onHead)];
+      },
+    });
+    pendingPiece.catch(reject);
+  });
+}
+
+function fetchRange({ session, firstResponse, byteRange }) {
+  const { url, requestHeaders, cookies } = firstResponse;
+  return session.fetchPiece({
+    resource: { url, headers: requestHeaders, cookies },
+    byteRange,
+    position: byteRange.offset / parseContentRange(firstResponse).totalBytes,
+    handleResponse(response) {
+      assertSameVersion(response, firstResponse);
+      assertContentRange(response, byteRange);
+      return [createRangeFilter({ offset: 0, length: byteRange.length })];
+    },
+  });
+}
+
+/** Stands in for a validator: the first range must have the same bytes after the download. */
+async function assertFirstRangeUnchanged({ session, firstResponse, file }) {
+  const byteRange = parseContentRange(firstResponse);
+  const { filePath } = await fetchRange({ session, firstResponse, byteRange });
+  const currentBytes = await readFile(filePath);
+  await rm(filePath);
+  const savedBytes = await readFileRange(file.filePath, 0, byteRange.length);
+  if (!currentBytes.equals(savedBytes)) throw createChangedError();
+}
+
+/** Downloads a single file into `file`: in parallel ranges, or in one request if it has to. */
+export async function downloadFile({ session, stream, file, usesRanges, onHead, onProgress }) {
+  const maxPieceBytes = Math.min(stream.chunkSizeBytes || Infinity, MAX_PIECE_BYTES);
+  const { firstResponse, pendingPiece } = await startFirstPiece({
+    session,
+    stream,
+    byteRange: usesRanges ? { offset: 0, length: Math.min(MIN_PIECE_BYTES, maxPieceBytes) } : null,
+    onHead,
+    onProgress,
+  });
+  const firstRange = parseContentRange(firstResponse);
+  if (!firstRange) {
+    await file.appendPiece((await pendingPiece).filePath);
+    return;
+  }
+
+  const { length: start, totalBytes } = firstRange;
+  const byteRanges = [firstRange, ...splitIntoRanges({ start, totalBytes, maxPieceBytes })];
+  const getPiece = (byteRange) =>
+    byteRange === firstRange ? pendingPiece : fetchRange({ session, firstResponse, byteRange });
+  let appendedCount = 0;
+  for await (const piece of pMapIterable(byteRanges, getPiece, PIECE_WINDOW)) {
+    await file.appendPiece(piece.filePath);
+    appendedCount += 1;
+    onProgress(appendedCount / byteRanges.length);
+  }
+  if (byteRanges.length > 1 && !getValidator(firstResponse)) {
+    await assertFirstRangeUnchanged({ session, firstResponse, file });
+  }
+}

@@ -1,0 +1,49 @@
+import { pMapIterable } from 'p-map';
+import { PIECE_WINDOW } from './createFetchSession.js';
+import { createSegmentFetcher } from './createSegmentFetcher.js';
+import { GrowingFile } from './GrowingFile.js';
+import { listSegments } from './listSegments.js';
+import { assertSegmentFollows } from './segmentOrder.js';
+
+/** One listener for the init segment, if any, and one for the first media segment. */
+function createHeadListeners(segments, onHead) {
+  const heads = segments.slice(0, segments[0].durationSec ? 1 : 2).map(() => null);
+  return heads.map((_, index) => (head) => {
+    heads[index] = head;
+    if (!heads.includes(null)) onHead(Buffer.concat(heads));
+  });
+}
+
+/** Downloads an HLS or DASH stream: the first period into `file`, each other into its own file. */
+export async function downloadSegments({ session, stream, file, onHead, onProgress }) {
+  const { segments, cookies } = await listSegments({ session, stream });
+  const fetchSegment = createSegmentFetcher({ session, headers: stream.headers, cookies });
+  const isSinglePeriod = !segments.some((segment) => segment.startsNewPeriod);
+  const headListeners = isSinglePeriod ? createHeadListeners(segments, onHead) : [];
+
+  async function fetchPiece(segment, index) {
+    const options = { position: index / segments.length, onHead: headListeners[index] };
+    return { segment, index, piece: await fetchSegment(segment, options) };
+  }
+
+  const periods = [{ file }];
+  for await (const { segment, index, piece } of pMapIterable(segments, fetchPiece, PIECE_WINDOW)) {
+    if (segment.startsNewPeriod) periods.push({ file: new GrowingFile(session.createFilePath()) });
+    const period = periods.at(-1);
+    if (piece.container) {
+      if (period.lastPiece) assertSegmentFollows(period.lastPiece, piece);
+      else period.taggedStartSec = piece.taggedStartSec;
+      period.lastPiece = piece;
+    }
+    await period.file.appendPiece(piece.filePath);
+    onProgress((index + 1) / segments.length);
+  }
+
+  return {
+    periods: periods.map(({ file: { filePath }, taggedStartSec }) => ({
+      filePath,
+      taggedStartSec,
+    })),
+    manifestDurationSec: segments.reduce((sum, { durationSec }) => sum + (durationSec ?? 0), 0),
+  };
+}

@@ -1,0 +1,121 @@
+import { stat } from 'node:fs/promises';
+import { createSourceError } from '../../network/sourceErrors.js';
+import { findBoxes, iterateFileBoxes, readFileBox } from '../tools/mp4Boxes.js';
+import { readFileRange } from '../tools/readFileRange.js';
+import {
+  isTransportStream,
+  readEnding,
+  readFirstTimestamps,
+  TS_CLOCK_HZ,
+  TS_PACKET_BYTES,
+} from './transportStream.js';
+
+const WINDOW_BYTES = 512 * TS_PACKET_BYTES;
+const MP4_FIRST_BOXES = ['ftyp', 'styp', 'sidx', 'moof', 'moov', 'emsg', 'prft', 'free', 'uuid'];
+const WEBM_CLUSTER_ID = '1f43b675';
+const WEBM_HEADER_ID = '1a45dfa3';
+// An ID3 tag, or the sync word of ADTS, MP3 or AC-3.
+const PACKED_AUDIO_SIGNATURE = /^(494433|ff[ef]|0b77)/;
+const PACKED_AUDIO_TIMESTAMP_OWNER = 'com.apple.streaming.transportStreamTimestamp\0';
+// Playlists may round durations to whole seconds, and the last frame's duration is not counted.
+const MAX_SHORTFALL_SEC = 0.6;
+const MAX_SHORTFALL_FRACTION = 0.25;
+
+function createTruncatedError() {
+  return createSourceError('damaged', 'The media data is truncated.');
+}
+
+function detectContainer(head) {
+  const signature = head.toString('hex', 0, 4);
+  if (isTransportStream(head)) return 'ts';
+  if (MP4_FIRST_BOXES.includes(head.toString('latin1', 4, 8))) return 'mp4';
+  if ([WEBM_CLUSTER_ID, WEBM_HEADER_ID].includes(signature)) return 'webm';
+  return PACKED_AUDIO_SIGNATURE.test(signature) ? 'packedAudio' : null;
+}
+
+async function readOutline(filePath) {
+  const { size } = await stat(filePath);
+  const head = await readFileRange(filePath, 0, WINDOW_BYTES);
+  return { filePath, size, head, container: detectContainer(head) };
+}
+
+async function findLastBox(filePath, signal) {
+  let lastBox = null;
+  for await (const box of iterateFileBoxes(filePath, signal)) lastBox = box;
+  return lastBox;
+}
+
+async function inspectTransportStream({ filePath, size, head, durationSec }) {
+  if (size % TS_PACKET_BYTES !== 0) throw createTruncatedError();
+  const startTimes = readFirstTimestamps(head);
+  const tail = await readFileRange(filePath, Math.max(size - WINDOW_BYTES, 0), WINDOW_BYTES);
+  const { lastTimestamp, endsInsideFrame } = readEnding(tail);
+  if (endsInsideFrame && lastTimestamp !== null && startTimes.size > 0) {
+    // One whole segment in 184 ends with a full packet too, so it must also be too short.
+    const coveredSec = (lastTimestamp - Math.min(...startTimes.values())) / TS_CLOCK_HZ;
+    const toleranceSec = Math.min(MAX_SHORTFALL_SEC, durationSec * MAX_SHORTFALL_FRACTION);
+    if (coveredSec >= 0 && coveredSec < durationSec - toleranceSec) throw createTruncatedError();
+  }
+  return { startTimes };
+}
+
+function readTrackFragmentStart(traf) {
+  const [tfhd] = findBoxes(traf, ['tfhd']);
+  const [tfdt] = findBoxes(traf, ['tfdt']);
+  if (!tfhd || !tfdt) return [];
+  // After the version and flags come the track ID, and a 32-bit or 64-bit time.
+  return [[tfhd.toString('hex', 4, 8), parseInt(tfdt.toString('hex', 4), 16)]];
+}
+
+async function inspectMp4({ filePath, size, signal }) {
+  const lastBox = await findLastBox(filePath, signal);
+  const moof = await readFileBox(filePath, 'moof', signal);
+  if (lastBox?.end !== size || lastBox.type === 'moof' || moof.length === 0) {
+    throw createTruncatedError();
+  }
+  return { startTimes: new Map(findBoxes(moof, ['traf']).flatMap(readTrackFragmentStart)) };
+}
+
+function inspectWebm({ head }) {
+  // The cluster's ID and variable-length size, an optional CRC element, then its timestamp.
+  let offset = 4 + (Math.clz32(head[4]) - 23);
+  if (head[offset] === 0xbf) offset += 6;
+  if (head[offset] !== 0xe7) return { startTimes: new Map() };
+  const timestampHex = head.toString('hex', offset + 2, offset + 2 + (head[offset + 1] & 0x7f));
+  return { startTimes: new Map([['cluster', parseInt(timestampHex, 16)]]) };
+}
+
+/** Raw audio frames carry no timestamps, so HLS puts the first one in an ID3 tag. */
+function inspectPackedAudio({ head }) {
+  const ownerOffset = head.indexOf(PACKED_AUDIO_TIMESTAMP_OWNER);
+  if (ownerOffset < 0) return { startTimes: new Map() };
+  const offset = ownerOffset + PACKED_AUDIO_TIMESTAMP_OWNER.length;
+  const timestamp = parseInt(head.toString('hex', offset, offset + 8), 16);
+  return { startTimes: new Map([['audio', timestamp]]), taggedStartSec: timestamp / TS_CLOCK_HZ };
+}
+
+const INSPECTORS = {
+  ts: inspectTransportStream,
+  mp4: inspectMp4,
+  webm: inspectWebm,
+  packedAudio: inspectPackedAudio,
+};
+
+/**
+ * Throws unless the file is one whole media segment of about `durationSec`. Resolves to its
+ * `container` and `startTimes`, which maps each track to its first timestamp in its own units.
+ */
+export async function inspectSegment({ filePath, durationSec, signal }) {
+  const outline = await readOutline(filePath);
+  const { container } = outline;
+  if (!container) throw createSourceError('damaged', 'A segment does not contain media data.');
+  return { container, ...(await INSPECTORS[container]({ ...outline, durationSec, signal })) };
+}
+
+/** Throws for the truncations of a single file that ffmpeg does not report. */
+export async function assertFileNotTruncated({ filePath, signal }) {
+  const { container, size } = await readOutline(filePath);
+  const endsInsidePacket = container === 'ts' && size % TS_PACKET_BYTES !== 0;
+  const lastBox = container === 'mp4' ? await findLastBox(filePath, signal) : null;
+  if (endsInsidePacket || lastBox?.type === 'moof') throw createTruncatedError();
+}

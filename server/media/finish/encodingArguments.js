@@ -1,0 +1,81 @@
+import {
+  getConvertedAudioBitrate,
+  getConvertedChannelCount,
+  getConvertedFrameRate,
+  getConvertedFrameSize,
+} from './compatibility.js';
+
+const BT709_TAGS = ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'];
+// ITU-R BT.2408: the brightness of diffuse white in HDR video.
+const HDR_REFERENCE_WHITE_NITS = 203;
+
+function isRgb({ pixelFormat }) {
+  return /rgb|bgr|gbr|pal8/.test(pixelFormat);
+}
+
+function buildScaleFilters(video, isLetterboxed) {
+  const { width, height } = getConvertedFrameSize(video);
+  const colorOptions = `out_range=tv${isRgb(video) ? ':out_color_matrix=bt709' : ''}`;
+  if (!isLetterboxed) return [`scale=${width}:${height}:${colorOptions}`, 'setsar=1'];
+  const fittedWidth = `'min(${width},2*round(${height}*dar/2))'`;
+  const fittedHeight = `'min(${height},2*round(${width}/dar/2))'`;
+  return [
+    `scale=${fittedWidth}:${fittedHeight}:${colorOptions}`,
+    'setsar=1',
+    `pad=${width}:${height}:-1:-1`,
+  ];
+}
+
+function buildToneMappingFilters({ colorSpace, colorPrimaries, colorTransfer }) {
+  const inputColor = [
+    `colorspace=${colorSpace ?? 'bt2020nc'}`,
+    `color_primaries=${colorPrimaries ?? 'bt2020'}`,
+    `color_trc=${colorTransfer}`,
+  ];
+  return [
+    // zscale rejects frames without colour tags, which often exist only in the container.
+    `setparams=${inputColor.join(':')}`,
+    `zscale=transfer=linear:primaries=bt709:npl=${HDR_REFERENCE_WHITE_NITS}`,
+    'format=gbrpf32le',
+    // Mobius leaves shadows and midtones as graded and compresses only the highlights.
+    'tonemap=mobius:desat=0',
+    'zscale=transfer=bt709:matrix=bt709:range=tv',
+    'format=yuv420p',
+    'sidedata=delete',
+  ];
+}
+
+function buildVideoFilters(video, isLetterboxed) {
+  const frameRate = getConvertedFrameRate(video);
+  return [
+    ...(video.isInterlaced ? ['bwdif=mode=send_frame'] : []),
+    ...(video.frameRate > frameRate ? [`fps=${frameRate}`] : []),
+    ...buildScaleFilters(video, isLetterboxed),
+    ...(video.isHdr ? buildToneMappingFilters(video) : ['format=yuv420p']),
+  ];
+}
+
+/** `isLetterboxed` fits frames of another shape into the first frame's size. */
+export function buildVideoConversionArguments(video, { videoBitrate, isLetterboxed }) {
+  return [
+    ...['-filter:v', buildVideoFilters(video, isLetterboxed).join(',')],
+    ...['-codec:v', 'libx264', '-preset', 'veryfast'],
+    ...['-b:v', String(videoBitrate)],
+    ...['-maxrate', String(Math.round(1.5 * videoBitrate)), '-bufsize', String(2 * videoBitrate)],
+    // Every frame keeps its timestamp. The nominal rate only decides the H.264 level, which
+    // ffmpeg's own guess for variable-rate video would push past what phones accept.
+    ...['-fps_mode', 'vfr', '-enc_time_base:v', '1:90000'],
+    ...['-x264-params', `fps=${Math.ceil(getConvertedFrameRate(video))}`],
+    ...(video.isHdr || isRgb(video) ? BT709_TAGS : []),
+  ];
+}
+
+export function buildAudioConversionArguments(audio) {
+  return [
+    // Fills gaps with silence and trims overlaps, so that the sound follows its timestamps.
+    ...['-filter:a', 'aresample=async=1:min_hard_comp=0.02'],
+    ...['-codec:a', 'aac', '-aac_coder', 'fast', '-b:a', String(getConvertedAudioBitrate(audio))],
+    ...['-ac', String(getConvertedChannelCount(audio))],
+    ...['-ar', audio.sampleRate === 44_100 ? '44100' : '48000'],
+  ];
+}

@@ -1,0 +1,45 @@
+import path from 'node:path';
+import { joinPeriods } from './joinPeriods.js';
+import { probePartialDownloads, probePeriods } from './probeDownloads.js';
+import { copyWhileDownloading, writeVerifiedMp4 } from './writeVerifiedMp4.js';
+
+/** The plan's streams have no sound, and another plan may have it. */
+export class MissingAudioError extends Error {}
+
+/** A process argument cannot contain NUL, and UTF-8 cannot encode a lone surrogate. */
+function cleanTitle(title) {
+  return title
+    .toWellFormed()
+    .replace(/\p{Cc}+/gu, ' ')
+    .trim();
+}
+
+function assertRequiredAudio({ requiresAudio }, source) {
+  if (requiresAudio && !source.audio) throw new MissingAudioError('The streams have no audio.');
+}
+
+async function finishPartialDownloads(job) {
+  const source = await probePartialDownloads(job);
+  if (!source) return null;
+  assertRequiredAudio(job, source);
+  return copyWhileDownloading(job, source);
+}
+
+async function finishCompleteDownloads(job) {
+  const periods = await probePeriods(job);
+  const source = periods.length === 1 ? periods[0] : await joinPeriods({ ...job, periods });
+  assertRequiredAudio(job, source);
+  return writeVerifiedMp4(job, source);
+}
+
+/**
+ * Turns the running `downloads` of `plan` into a verified MP4 in `directory`, and resolves to
+ * `{ filePath, sizeBytes }`. A copy is muxed while its bytes arrive. A conversion waits for the
+ * complete download, so that a slow site cannot occupy the conversion lane.
+ */
+export async function finishVideo(options) {
+  const outputPath = path.join(options.directory, 'video.mp4');
+  const job = { ...options, title: cleanTitle(options.title), outputPath };
+  const sizeBytes = (await finishPartialDownloads(job)) ?? (await finishCompleteDownloads(job));
+  return { filePath: outputPath, sizeBytes };
+}

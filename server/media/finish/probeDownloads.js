@@ -1,0 +1,79 @@
+import { writeFile } from 'node:fs/promises';
+import pMap from 'p-map';
+import { createSourceError } from '../../network/sourceErrors.js';
+import { listBoxes } from '../tools/mp4Boxes.js';
+import { probeMedia } from '../tools/probeMedia.js';
+import { selectSource } from './selectSource.js';
+
+const PIPEABLE_CONTAINERS = ['mov', 'mpegts', 'matroska', 'aac'];
+const FIRST_PACKETS = '%+#200';
+const SECOND_PROBE_BYTES = 2 * 1024 ** 2;
+const MAX_PERIOD_COUNT = 1000;
+
+/** Where the media data starts, or null for an MP4 whose index comes after it. */
+function findMediaOffset(head) {
+  const box = listBoxes(head).find(({ type }) => type === 'moov' || type === 'mdat');
+  if (!box) return 0;
+  return box.type === 'moov' ? box.end : null;
+}
+
+/** Whether the probe of a partial file has seen the parameters and first packet of each track. */
+function isConclusive(probe) {
+  if (!probe) return false;
+  const { video, audio, packets } = probe;
+  const tracks = [video, audio].filter(Boolean);
+  const hasPacket = (track) => packets.some(({ trackIndex }) => trackIndex === track.index);
+  const hasParameters = video?.pixelFormat !== null && audio?.channels !== 0;
+  return probe.isEncrypted || (tracks.length > 0 && tracks.every(hasPacket) && hasParameters);
+}
+
+async function probePartialDownload({ head: pendingHead, file }, signal) {
+  const head = await pendingHead;
+  const mediaOffset = head && findMediaOffset(head);
+  if (mediaOffset === null) return null;
+
+  const probeFile = (filePath) => probeMedia({ filePath, packetIntervals: FIRST_PACKETS, signal });
+  let probe = null;
+  if (mediaOffset < head.length) {
+    const headPath = `${file.filePath}-head`;
+    await writeFile(headPath, head);
+    probe = await probeFile(headPath);
+  }
+  if (!isConclusive(probe) && (await file.waitForBytes(mediaOffset + SECOND_PROBE_BYTES, signal))) {
+    probe = await probeFile(file.filePath);
+  }
+  const isPipeable = isConclusive(probe) && PIPEABLE_CONTAINERS.includes(probe.container);
+  return isPipeable ? { probe, growingFile: file } : null;
+}
+
+/** The source, from the first bytes of `downloads`; null if they must be complete to be read. */
+export async function probePartialDownloads({ downloads, signal }) {
+  const inputs = await pMap(downloads, (download) => probePartialDownload(download, signal));
+  return inputs.includes(null) ? null : selectSource(inputs);
+}
+
+/** The source in `files`, which are `{ filePath }` objects for the video and any audio stream. */
+export async function probeFiles(files, signal) {
+  const options = { isDeepScan: true, packetIntervals: FIRST_PACKETS, signal };
+  const inputs = await pMap(files, async (file) => ({
+    ...file,
+    probe: await probeMedia({ filePath: file.filePath, ...options }),
+  }));
+  return selectSource(inputs);
+}
+
+/** Waits for `downloads` to complete, and resolves to one source per period. */
+export async function probePeriods({ downloads, signal }) {
+  const results = await Promise.all(downloads.map(({ completion }) => completion));
+  const [{ periods: videoPeriods }] = results;
+  if (results.some(({ periods }) => periods.length !== videoPeriods.length)) {
+    throw createSourceError('damaged', 'Video and audio have different numbers of periods.');
+  }
+  if (videoPeriods.length > MAX_PERIOD_COUNT) {
+    throw createSourceError('too_large', `The stream exceeds ${MAX_PERIOD_COUNT} periods.`);
+  }
+  const filesByPeriod = videoPeriods.map((_, index) =>
+    results.map(({ periods }) => periods[index]),
+  );
+  return pMap(filesByPeriod, (files) => probeFiles(files, signal), { concurrency: 2 });
+}

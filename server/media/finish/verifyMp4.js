@@ -1,0 +1,76 @@
+import { stat } from 'node:fs/promises';
+import { probeMedia } from '../tools/probeMedia.js';
+import { canCopyAudio, canCopyVideo } from './compatibility.js';
+import { decodeBothEnds } from './decodeBothEnds.js';
+import { inspectMp4Structure } from './inspectMp4Structure.js';
+import { isShorterThanSource } from './sourceDuration.js';
+import { getAudioDelaySec } from './sourceTimeline.js';
+
+const MAX_SYNC_ERROR_SEC = 0.05;
+const MAX_AUDIO_DRIFT_SEC = 0.03;
+const MAX_CREATION_AGE_MS = 24 * 60 * 60 * 1000;
+
+function hasSourceShape({ output: { video }, source }) {
+  const { displayWidth, displayHeight } = source.video;
+  const relativeAspect = video.displayWidth / video.displayHeight / (displayWidth / displayHeight);
+  // Making a side even removes up to one pixel, and scaling rounds by half of one.
+  return Math.abs(relativeAspect - 1) <= 2 / Math.min(video.width, video.height);
+}
+
+function hasSourceAudioDelay({ output, source }) {
+  if (!output.audio) return true;
+  const errorSec = output.audio.startSec - output.video.startSec - getAudioDelaySec(source);
+  // Frames before the first keyframe are dropped, so such a picture rightly starts later.
+  const { packets } = source.videoInput.probe;
+  const firstPacket = packets.find(({ trackIndex }) => trackIndex === source.video.index);
+  return (firstPacket?.isKeyframe ? Math.abs(errorSec) : errorSec) <= MAX_SYNC_ERROR_SEC;
+}
+
+/** Phones play AAC frames back to back, so timestamp gaps and overlaps put the sound out of sync. */
+function hasContinuousAudio({ output: { audio }, structure }) {
+  if (!audio) return true;
+  const samplesPerFrame = audio.profile === 'LC' ? 1024 : 2048;
+  const frameSec = samplesPerFrame / audio.sampleRate;
+  const runs = structure.audioFrameDurations;
+  // The duration of the final frame affects nothing after it.
+  const timedRuns = runs.at(-1)?.frameCount === 1 ? runs.slice(0, -1) : runs;
+  let driftSec = 0;
+  return timedRuns.every(({ frameCount, ticks }) => {
+    driftSec += frameCount * (ticks * audio.tickSec - frameSec);
+    return Math.abs(driftSec) <= MAX_AUDIO_DRIFT_SEC;
+  });
+}
+
+const CHECKS = {
+  layout: ({ structure }) => structure.boxTypes.join() === 'ftyp,moov,mdat',
+  fileSize: ({ structure, sizeBytes }) => structure.declaredSizeBytes === sizeBytes,
+  trackCount: ({ structure, source }) => structure.trackCount === (source.audio ? 2 : 1),
+  videoFormat: ({ output }) => canCopyVideo(output.video),
+  shape: hasSourceShape,
+  audioFormat: ({ output }) => !output.audio || canCopyAudio(output.audio),
+  audioDelay: hasSourceAudioDelay,
+  audioContinuity: hasContinuousAudio,
+  duration: (facts) => !isShorterThanSource(facts),
+  decoding: ({ frameSizes }) => frameSizes !== null,
+  constantFrameSize: ({ frameSizes }) => new Set(frameSizes).size <= 1,
+  title: ({ output, title }) => (output.title ?? '') === title,
+  date: ({ output }) => Math.abs(Date.now() - output.createdAt) < MAX_CREATION_AGE_MS,
+  location: ({ structure }) => !structure.hasLocation,
+};
+
+/**
+ * Checks that the file is gallery-safe and matches its `source`, `title` and known durations.
+ * Resolves to the names of the `failedChecks`, the file's `sizeBytes` and its probe, `output`.
+ */
+export async function verifyMp4({ filePath, signal, ...expectations }) {
+  const [{ size: sizeBytes }, output, structure, frameSizes] = await Promise.all([
+    stat(filePath),
+    probeMedia({ filePath, signal }),
+    inspectMp4Structure({ filePath, signal }),
+    decodeBothEnds({ filePath, signal }),
+  ]);
+  if (!output?.video) return { failedChecks: ['videoTrack'], sizeBytes, output };
+  const facts = { ...expectations, sizeBytes, output, structure, frameSizes };
+  const failedChecks = Object.keys(CHECKS).filter((name) => !CHECKS[name](facts));
+  return { failedChecks, sizeBytes, output };
+}

@@ -1,0 +1,67 @@
+import { MAX_VIDEO_DURATION_SEC } from '@stowreel/contract';
+import { createSourceError } from '../../network/sourceErrors.js';
+import { chooseEncoding, chooseRepairEncoding, chooseSizeCorrection } from './chooseEncoding.js';
+import { estimateDurationSec } from './sourceDuration.js';
+import { verifyMp4 } from './verifyMp4.js';
+import { writeMp4 } from './writeMp4.js';
+
+const MAX_SIZE_CORRECTIONS = 2;
+
+/** Waits for the downloads, since a manifest's duration comes with their result. */
+async function getListedDurations({ downloads, plan }) {
+  const [{ manifestDurationSec }] = await Promise.all(downloads.map((item) => item.completion));
+  return { manifestDurationSec, describedDurationSec: plan.durationSec };
+}
+
+/** Writes the MP4 once, and resolves to the result of `verifyMp4` plus `encoding`. */
+async function writeAndVerify({ job, source, encoding, durationSec }) {
+  const { title, outputPath, signal, conversionLane, onProgress } = job;
+  const onOutputTime = (seconds) => durationSec && onProgress(seconds / durationSec);
+  const write = () => writeMp4({ source, encoding, title, outputPath, signal, onOutputTime });
+  await (encoding.videoBitrate ? conversionLane.runConversion(write, signal) : write());
+
+  const durations = await getListedDurations(job);
+  const result = await verifyMp4({ filePath: outputPath, source, title, ...durations, signal });
+  if (result.output?.durationSec > MAX_VIDEO_DURATION_SEC + 0.5) {
+    throw createSourceError('too_long', `The video exceeds ${MAX_VIDEO_DURATION_SEC} seconds.`);
+  }
+  return { ...result, encoding };
+}
+
+/** Copies the video of a source that is still downloading. Resolves to the size, or null. */
+export async function copyWhileDownloading(job, source) {
+  const durationSec = job.plan.durationSec;
+  const encoding = chooseEncoding({ source });
+  if (encoding.videoBitrate) return null;
+  try {
+    const result = await writeAndVerify({ job, source, encoding, durationSec });
+    return result.failedChecks.length === 0 ? result.sizeBytes : null;
+  } catch (error) {
+    // Some valid files can be read only with seeking.
+    if (error.reason === 'damaged') return null;
+    throw error;
+  }
+}
+
+/** Writes a complete source, converting each track whose copy fails. Resolves to the size. */
+export async function writeVerifiedMp4(job, source) {
+  const { plan, shownSizeBytes } = job;
+  const durationSec = estimateDurationSec({ source, ...(await getListedDurations(job)) });
+  const options = { source, durationSec, shownSizeBytes, describedVideoBitrate: plan.videoBitrate };
+
+  async function writeWithRepairs(encoding) {
+    const result = await writeAndVerify({ job, source, encoding, durationSec });
+    if (result.failedChecks.length === 0) return result;
+    const repairEncoding = chooseRepairEncoding({ ...options, ...result });
+    if (repairEncoding) return writeWithRepairs(repairEncoding);
+    throw createSourceError('damaged', `The MP4 failed checks: ${result.failedChecks.join(', ')}.`);
+  }
+
+  let result = await writeWithRepairs(chooseEncoding(options));
+  for (let correctionCount = 0; correctionCount < MAX_SIZE_CORRECTIONS; correctionCount += 1) {
+    const correctedEncoding = chooseSizeCorrection({ ...result, shownSizeBytes });
+    if (!correctedEncoding) break;
+    result = await writeWithRepairs(correctedEncoding);
+  }
+  return result.sizeBytes;
+}
