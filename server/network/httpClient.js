@@ -72,9 +72,9 @@ export function createHttpClient({ checkDestination, limits }) {
   }
 
   /**
-   * Sends a GET and follows redirects. Resolves for any final status with
-   * `{statusCode, headers, body, url, cookies}`: the final URL, and the cookies given plus those
-   * received. The caller reads or discards `body`.
+   * Sends a GET and follows redirects. Resolves for any final status with `statusCode`, `headers`
+   * and `body`, the `url` and `requestHeaders` of the last request, and the `cookies` given plus
+   * those received. The caller reads or discards `body`.
    */
   async function request(options) {
     let url = parseHttpUrl(options.url);
@@ -86,8 +86,7 @@ export function createHttpClient({ checkDestination, limits }) {
       cookies = [...cookies, ...readResponseCookies(response.headers, url.href)];
       const location = readRedirectLocation(response);
       if (location === null) {
-        const { statusCode, body } = response;
-        return { statusCode, headers: response.headers, body, url: url.href, cookies };
+        return { ...response, url: url.href, requestHeaders: headers, cookies };
       }
       discardBody(response);
       const nextUrl = parseHttpUrl(location, url.href);

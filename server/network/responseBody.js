@@ -3,8 +3,9 @@ import { convertTransportError, createStatusError } from './sourceErrors.js';
 // Reading a body of up to this size costs less than opening another connection.
 const MAX_DRAINED_BYTES = 16 * 1024;
 
+/** Never rejects. Awaiting it lets the next request reuse the connection. */
 export function discardBody({ body }) {
-  body.dump({ limit: MAX_DRAINED_BYTES });
+  return body.dump({ limit: MAX_DRAINED_BYTES });
 }
 
 /** Discards the body and throws the matching AppError unless the status is 2xx. */

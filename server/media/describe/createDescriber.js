@@ -1,0 +1,61 @@
+import { readLink } from './readLink.js';
+import { buildLinkKey, getSiteName } from './identity.js';
+import { createInspector } from './inspect/createInspector.js';
+import { buildOptions } from './options/buildOptions.js';
+import { inspectCandidates } from './options/inspectCandidates.js';
+import { runWithTimeout } from './runWithTimeout.js';
+import { cleanTitle } from './titles.js';
+
+const REFUSAL_CODES = ['unsupported_site', 'protected_content'];
+
+async function describeCandidate({ url, candidate: { item, loadVideo }, context }) {
+  const video = await loadVideo();
+  const formats = await inspectCandidates(video.formats, createInspector(context));
+  const site = getSiteName(video.pageUrl ?? url);
+  return {
+    sourceUrl: url,
+    item,
+    site,
+    videoKey: video.siteKey ?? buildLinkKey({ url, item }),
+    title: cleanTitle(video.title) || site,
+    thumbnailUrls: video.thumbnailUrls ?? [],
+    describedAt: Date.now(),
+    ...buildOptions(formats),
+  };
+}
+
+/** Describes the first candidate that can be saved, so that one refusal does not hide a list. */
+async function describeLink({ url, item, context }) {
+  const { candidates, items } = await readLink({ url, item, context });
+  let firstRefusal;
+  for (const candidate of candidates) {
+    try {
+      return { ...(await describeCandidate({ url, candidate, context })), ...(items && { items }) };
+    } catch (error) {
+      if (!REFUSAL_CODES.includes(error.code)) throw error;
+      firstRefusal ??= error;
+    }
+  }
+  throw firstRefusal;
+}
+
+/**
+ * `parts` holds `network`, `runExtractor`, `scratchDirectory`, `limits` and the queues. Each call
+ * passes them on as `context`, with its own `signal` and `deadlineAt`.
+ */
+export function createDescriber(parts) {
+  const timeoutMs = parts.limits.resolveTimeoutMs;
+
+  function describeVideo({ url, item, signal }) {
+    const deadlineAt = performance.now() + timeoutMs;
+    return runWithTimeout({ timeoutMs, signal }, (describeSignal) => {
+      const context = { ...parts, deadlineAt, signal: describeSignal };
+      return parts.describeQueue.runTask(
+        () => describeLink({ url, item, context }),
+        describeSignal,
+      );
+    });
+  }
+
+  return { describeVideo };
+}

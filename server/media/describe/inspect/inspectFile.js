@@ -1,0 +1,57 @@
+import { createSourceError } from '../../../network/sourceErrors.js';
+import { isHlsPlaylist, isMediaFile } from '../direct/detectContent.js';
+import { readPlaylistFormats } from '../direct/playlistFormats.js';
+import { needsProbe } from '../format.js';
+import { fetchFileHead, writeFileSample } from './fileSample.js';
+import { measureAudioTrack, measureDuration, measureMediaBytes } from './measureSample.js';
+import { assertUnencrypted, probeSample } from './probeSample.js';
+import { runWithScratchFile } from './scratchFile.js';
+
+function isStillImage({ container, audio, packets }, { coverage }) {
+  return container.endsWith('_pipe') || (coverage === 'whole' && !audio && packets.length === 1);
+}
+
+function probeFile({ stream, head, context, signal }) {
+  const { network, scratchDirectory } = context;
+  return runWithScratchFile(scratchDirectory, async (filePath) => {
+    const sample = await writeFileSample({ network, stream, head, filePath, signal });
+    const listsPackets = ['whole', 'ends', 'head'].includes(sample.coverage);
+    return { sample, probe: await probeSample({ filePath, listsPackets, context }) };
+  });
+}
+
+/** Inspects a format that is one file. Returns several if the file turns out to be a playlist. */
+export async function inspectFile({ format, context, signal }) {
+  const { network } = context;
+  const head =
+    format.prefetchedHead ?? (await fetchFileHead({ network, stream: format.stream, signal }));
+  const stream = { ...format.stream, sizeBytes: head.totalBytes };
+  if (isHlsPlaylist(head.bytes)) return readPlaylistFormats({ network, stream, head, signal });
+  assertUnencrypted(head.bytes);
+
+  const inspectedFormat = {
+    ...format,
+    stream,
+    mediaBytes: head.totalBytes ?? format.mediaBytes,
+    isInspected: true,
+  };
+  if (head.totalBytes && format.durationSec && !needsProbe(format)) return inspectedFormat;
+
+  const { sample, probe } = await probeFile({ stream, head, context, signal });
+  if (probe ? isStillImage(probe, sample) : !isMediaFile(head.bytes)) {
+    throw createSourceError('no_video', 'The file is not a video.');
+  }
+  // The index is out of reach until the whole file is fetched.
+  if (!probe && sample.coverage === 'head') return inspectedFormat;
+  if (!probe) throw createSourceError('damaged', 'ffprobe cannot read the file.');
+
+  const durationSec = measureDuration(probe, sample) ?? format.durationSec;
+  return {
+    ...inspectedFormat,
+    video: probe.video,
+    audio: measureAudioTrack(probe),
+    durationSec,
+    mediaBytes: measureMediaBytes(probe, sample, durationSec) ?? format.mediaBytes,
+    isProbed: true,
+  };
+}

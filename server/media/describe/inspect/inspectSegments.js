@@ -1,0 +1,86 @@
+import { writeFile } from 'node:fs/promises';
+import { createSourceError } from '../../../network/sourceErrors.js';
+import { isTransportStream, TS_PACKET_BYTES } from '../direct/detectContent.js';
+import { needsProbe } from '../format.js';
+import { measureAudioTrack, measureMediaBytes } from './measureSample.js';
+import { assertUnencrypted, probeSample } from './probeSample.js';
+import { runWithScratchFile } from './scratchFile.js';
+import { fetchInitSegment, fetchSegmentHead, listSegments } from './segmentSample.js';
+import { estimateSegmentBytes } from './segmentSizes.js';
+
+// A multiple of both the MPEG-TS packet size and the AES block size.
+const SAMPLE_BYTES = 1024 * TS_PACKET_BYTES;
+const TYPICAL_TS_MEDIA_SHARE = 0.96;
+// Below this rate, the padding of each frame to whole packets makes the share much smaller.
+const MIN_TYPICAL_TS_BYTES_PER_SEC = 75_000;
+const TS_NULL_PACKET_START = Buffer.from('471fff10ffffffff', 'hex');
+
+async function fetchSample({ format, segment, ...source }) {
+  const needsMediaData = needsProbe(format) || !segment.initSegment;
+  const parts = await Promise.all([
+    fetchInitSegment({ ...source, segment }),
+    needsMediaData
+      ? fetchSegmentHead({ ...source, segment, maxBytes: SAMPLE_BYTES })
+      : Buffer.alloc(0),
+  ]);
+  const bytes = Buffer.concat(parts);
+  assertUnencrypted(bytes);
+  return bytes;
+}
+
+/** Prefers the middle segment, because the first is often an intro or an advertisement. */
+async function fetchTypicalSample({ segments, ...options }) {
+  const middleIndex = Math.floor((segments.length - 1) / 2);
+  try {
+    return await fetchSample({ ...options, segment: segments[middleIndex] });
+  } catch (error) {
+    if (error.code === 'protected_content') throw error;
+    return fetchSample({ ...options, segment: segments.at(middleIndex === 0 ? -1 : 0) });
+  }
+}
+
+function hasUnusualTsOverhead(sampleBytes, bytesPerSec) {
+  if (!isTransportStream(sampleBytes)) return false;
+  return bytesPerSec < MIN_TYPICAL_TS_BYTES_PER_SEC || sampleBytes.includes(TS_NULL_PACKET_START);
+}
+
+async function probeSegmentSample({ bytes, totalBytes, durationSec, context }) {
+  const probe = await runWithScratchFile(context.scratchDirectory, async (filePath) => {
+    await writeFile(filePath, bytes);
+    return probeSample({ filePath, listsPackets: true, context });
+  });
+  // A bad segment is retried, and reported, when the video is fetched.
+  if (!probe || probe.video?.width === 0) return {};
+  const sample = { coverage: 'head', sampleBytes: bytes.length, totalBytes };
+  return {
+    video: probe.video,
+    audio: measureAudioTrack(probe),
+    mediaBytes: measureMediaBytes(probe, sample, durationSec),
+    isProbed: probe.audio?.channels !== 0,
+  };
+}
+
+/** Inspects an HLS or DASH format: measures its segments while it fetches a sample of one. */
+export async function inspectSegments({ format, context, signal }) {
+  const { network } = context;
+  const { stream, prefetchedPlaylist } = format;
+  const listing = await listSegments({ network, stream, prefetchedPlaylist, signal });
+  const { segments, cookies } = listing;
+  if (segments.length === 0) throw createSourceError('no_video', 'The format has no segments.');
+
+  const source = { network, segments, signal, stream: { ...stream, cookies } };
+  const [bytes, totalBytes] = await Promise.all([
+    fetchTypicalSample({ ...source, format }),
+    estimateSegmentBytes({ ...source, trackType: format.video ? 'video' : 'audio' }),
+  ]);
+  const durationSec = listing.durationSec || format.durationSec;
+  const mediaShare = isTransportStream(bytes) ? TYPICAL_TS_MEDIA_SHARE : 1;
+  const isProbeUseful = needsProbe(format) || hasUnusualTsOverhead(bytes, totalBytes / durationSec);
+  return {
+    ...format,
+    durationSec,
+    mediaBytes: totalBytes && totalBytes * mediaShare,
+    ...(isProbeUseful && (await probeSegmentSample({ bytes, totalBytes, durationSec, context }))),
+    isInspected: true,
+  };
+}

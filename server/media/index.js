@@ -1,0 +1,49 @@
+import { mkdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { createNetwork } from '../network/createNetwork.js';
+import { createBoundedQueue } from './describe/boundedQueue.js';
+import { createDescriber } from './describe/createDescriber.js';
+import { runExtractor as runYtDlpExtractor } from './describe/extractor/runExtractor.js';
+import { createProducer } from './produceVideo.js';
+import { createThumbnailRenderer } from './thumbnails/createThumbnailRenderer.js';
+
+const coreCount = Math.max(availableParallelism(), 2);
+
+const DEFAULT_LIMITS = {
+  resolveTimeoutMs: 13_000,
+  // For requests that only refine a result, such as measuring a format whose height is known.
+  inspectTimeoutMs: 5000,
+  describeQueue: { concurrency: 8 * coreCount, maxWaiting: 64 * coreCount },
+  thumbnailQueue: { concurrency: 2 * coreCount, maxWaiting: 64 * coreCount },
+  // A yt-dlp run takes about one CPU second, so a longer queue could not meet the timeout.
+  extractorQueue: { concurrency: 3 * coreCount, maxWaiting: 6 * coreCount },
+  ffmpegQueue: { concurrency: 2 * coreCount, maxWaiting: 64 * coreCount },
+};
+
+/** Creates everything that touches source sites: describing, thumbnails and producing the MP4. */
+export async function createMedia({
+  fetchAllow,
+  denyHosts,
+  scratchDirectory,
+  logger,
+  limits: limitOverrides,
+  runExtractor = runYtDlpExtractor,
+}) {
+  const limits = { ...DEFAULT_LIMITS, ...limitOverrides };
+  await mkdir(scratchDirectory, { recursive: true });
+  const network = await createNetwork({ fetchAllow, denyHosts, limits });
+  const parts = {
+    network,
+    runExtractor,
+    scratchDirectory,
+    limits,
+    describeQueue: createBoundedQueue({ name: 'describe', ...limits.describeQueue }),
+    thumbnailQueue: createBoundedQueue({ name: 'thumbnail', ...limits.thumbnailQueue }),
+    extractorQueue: createBoundedQueue({ name: 'yt-dlp', ...limits.extractorQueue }),
+    ffmpegQueue: createBoundedQueue({ name: 'ffmpeg', ...limits.ffmpegQueue }),
+  };
+  const { describeVideo } = createDescriber(parts);
+  const { renderThumbnail } = createThumbnailRenderer({ ...parts, describeVideo });
+  const { produceVideo } = createProducer({ network, describeVideo, limits, logger });
+  return { describeVideo, renderThumbnail, produceVideo, close: network.close };
+}
