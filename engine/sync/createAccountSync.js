@@ -1,3 +1,4 @@
+import { ignoreFailure } from '../ignoreFailure.js';
 import { createSyncScope } from './createSyncScope.js';
 import { createSyncTask } from './createSyncTask.js';
 import { isForeignRecord } from './mergeRemoteEntry.js';
@@ -10,16 +11,21 @@ export function createAccountSync({ services, stores, session, accountId }) {
   const scope = createSyncScope({ services, stores, session, accountId });
   const { load: loadHistory } = stores.history.getState();
 
-  const thumbnailTask = createSyncTask(() => syncThumbnails(scope));
+  const uploadTask = createSyncTask(() => syncThumbnails(scope, 'upload'));
+  const downloadTask = createSyncTask(() => syncThumbnails(scope, 'download'));
   const entryTask = createSyncTask(async () => {
-    await pushPendingChanges();
+    await loadHistory();
+    await pushChanges(scope);
     await pullChanges(scope);
-    thumbnailTask.requestRun();
+    uploadTask.requestRun();
+    downloadTask.requestRun();
   });
 
+  /** Thumbnails are included, because sign-out can clear their only copy. */
   async function pushPendingChanges() {
     await loadHistory();
     await pushChanges(scope);
+    await ignoreFailure(uploadTask.requestRun());
   }
 
   function isForeignEntry(record) {
@@ -50,9 +56,7 @@ export function createAccountSync({ services, stores, session, accountId }) {
     },
 
     close() {
-      scope.close();
-      entryTask.close();
-      thumbnailTask.close();
+      [scope, entryTask, uploadTask, downloadTask].forEach((part) => part.close());
     },
   };
 }

@@ -58,11 +58,14 @@ async function syncBatch(scope, records) {
   }
 }
 
-/** Goes newest first in batches that double, so the first rows fill early and writes stay few. */
-export async function syncThumbnails(scope) {
+/**
+ * `direction` is 'upload' or 'download'. The newest go first, in batches that double, so the first
+ * rows fill early and storage writes stay few.
+ */
+export async function syncThumbnails(scope, direction) {
   const records = scope
     .listRecords()
-    .filter((record) => record.pendingThumbnail && !record.isPending)
+    .filter((record) => record.pendingThumbnail === direction && !record.isPending)
     .filter((record) => record.accountId === scope.accountId)
     .sort((first, second) => (first.savedAt < second.savedAt ? 1 : -1));
   for (let batchSize = FIRST_BATCH_SIZE; records.length > 0; batchSize *= 2) {

@@ -48,7 +48,7 @@ export async function sendEmailCode(context, { email, purpose, hasAccount, clien
   const code = await storeNewCode(context, { email, purpose });
   mailer
     .sendMail(buildCodeMessage({ email, purpose, code, lifetimeMinutes: CODE_LIFETIME_MINUTES }))
-    .catch((error) => logger.error({ errorCode: error.code }, error.message));
+    .catch((error) => logger.error({ error }, 'code delivery failed'));
 }
 
 async function deleteMatchingCode({ database, settings, clock }, { email, purpose, code }) {

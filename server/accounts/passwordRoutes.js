@@ -20,7 +20,7 @@ export function registerPasswordRoutes(app, context) {
   app.post('/auth/upgrade', {
     onRequest: createAuthenticator(context),
     schema: {
-      summary: 'Turns the guest into an account with the same user id.',
+      summary: 'Turn the guest into an account with the same user id.',
       body: credentialsRequestSchema,
       response: { 200: sessionSchema },
       refusals: ['400 weak_password', '403 forbidden', '409 email_taken'],
@@ -35,7 +35,7 @@ export function registerPasswordRoutes(app, context) {
   app.post('/auth/login', {
     schema: {
       summary:
-        "Signs in. With a guest's bearer token, the account takes the guest's jobs and the larger download count, and the guest is deleted.",
+        "Sign in. With a guest's bearer token, the account takes the guest's jobs and the larger download count, and the guest is deleted.",
       body: credentialsRequestSchema,
       response: { 200: sessionSchema },
       refusals: ['403 invalid_credentials'],
@@ -49,7 +49,7 @@ export function registerPasswordRoutes(app, context) {
 
   app.post('/auth/code', {
     schema: {
-      summary: 'Mails a password reset code. The reply is the same for an unknown address.',
+      summary: 'Mail a password reset code. The reply is the same for an unknown address.',
       body: codeRequestSchema,
       response: { 202: z.object({}) },
       refusals: ['503 mail_unavailable'],
@@ -62,7 +62,7 @@ export function registerPasswordRoutes(app, context) {
 
   app.post('/auth/reset', {
     schema: {
-      summary: 'Sets a new password, ends every other session and signs in as `/auth/login` does.',
+      summary: 'Set a new password, end every other session and sign in as `/auth/login` does.',
       body: resetRequestSchema,
       response: { 200: sessionSchema },
       refusals: ['400 weak_password', '403 invalid_code'],

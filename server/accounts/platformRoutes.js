@@ -8,7 +8,7 @@ export function registerPlatformRoutes(app, context) {
   app.post('/auth/nonce', {
     onRequest: authenticate,
     schema: {
-      summary: "Issues the single-use nonce for this session's next platform sign-in.",
+      summary: "Issue the single-use nonce for this session's next platform sign-in.",
       response: { 200: nonceSchema },
     },
     handler: async ({ sessionId }) => ({ nonce: await issueNonce(context, sessionId) }),
@@ -18,7 +18,7 @@ export function registerPlatformRoutes(app, context) {
     onRequest: authenticate,
     schema: {
       summary:
-        'Verifies an ID token that carries the nonce. A new identity upgrades the guest, and a known one signs in as `/auth/login` does.',
+        'Verify an ID token that carries the nonce. A new identity upgrades the guest, and a known one signs in as `/auth/login` does.',
       body: platformRequestSchema,
       response: { 200: sessionSchema },
       refusals: ['403 invalid_credentials', '403 forbidden'],

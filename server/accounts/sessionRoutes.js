@@ -15,7 +15,7 @@ export function registerSessionRoutes(app, context) {
   const authenticate = createAuthenticator(context);
 
   app.post('/auth/anonymous', {
-    schema: { summary: 'Creates a guest.', response: { 200: sessionSchema } },
+    schema: { summary: 'Create a guest.', response: { 200: sessionSchema } },
     async handler({ clientKey }) {
       const max = limits.guestsPerHour;
       await rateLimiter.consume({ name: 'guests', key: clientKey, max, windowMs: HOUR_MS });
@@ -27,7 +27,7 @@ export function registerSessionRoutes(app, context) {
 
   app.post('/auth/refresh', {
     schema: {
-      summary: 'Issues a new `token`. The `refreshToken` stays the same.',
+      summary: 'Issue a new `token`. The `refreshToken` stays the same.',
       body: refreshRequestSchema,
       response: { 200: sessionSchema },
       refusals: ['401 unauthorized'],
@@ -38,7 +38,7 @@ export function registerSessionRoutes(app, context) {
   app.post('/auth/logout', {
     onRequest: authenticate,
     schema: {
-      summary: "Ends this session and creates a guest that starts at today's download count.",
+      summary: "End this session and create a guest that starts at today's download count.",
       response: { 200: sessionSchema },
     },
     handler: ({ user, sessionId }) => deleteSession(context, { user, sessionId }),
@@ -48,7 +48,7 @@ export function registerSessionRoutes(app, context) {
     onRequest: authenticate,
     schema: {
       summary:
-        "Deletes the account or guest with all its data, and creates a guest that starts at today's download count.",
+        "Delete the account or guest with all its data, and create a guest that starts at today's download count.",
       response: { 200: sessionSchema },
     },
     handler: ({ user }) => deleteUser(context, user),
@@ -56,13 +56,13 @@ export function registerSessionRoutes(app, context) {
 
   app.get('/me', {
     onRequest: authenticate,
-    schema: { summary: 'Returns the user and the quota.', response: { 200: profileSchema } },
+    schema: { summary: 'Read the user and the quota.', response: { 200: profileSchema } },
     handler: ({ user }) => buildProfile(database, { user, nowMs: clock.now() }),
   });
 
   app.get('/config', {
     schema: {
-      summary: 'Returns the sign-in providers that are set up, and whether mail is.',
+      summary: 'Read which sign-in providers are set up, and whether mail is.',
       response: { 200: serverConfigSchema },
     },
     handler: async () => ({

@@ -33,7 +33,7 @@ function registerEntryRoutes(app, context, onRequest) {
     onRequest,
     schema: {
       summary:
-        'Returns the entries that changed after `since`, the `cursor` of an earlier reply. Repeat while `hasMore`.',
+        'Read the entries that changed after `since`, the `cursor` of an earlier reply. Repeat while `hasMore`.',
       querystring: historyQuerySchema,
       response: { 200: historyPageSchema },
       refusals: ['403 forbidden'],
@@ -47,7 +47,7 @@ function registerEntryRoutes(app, context, onRequest) {
     preValidation: refuseOversizedBatch,
     schema: {
       summary:
-        'Merges entries and returns the winner of each id: the newer `updatedAt`, or on a tie the deletion.',
+        'Merge entries and return the winner of each id: the newer `updatedAt`, or on a tie the deletion.',
       body: historyPushRequestSchema,
       response: { 200: historyBatchSchema },
       refusals: ['403 forbidden'],
@@ -66,7 +66,7 @@ function registerThumbnailRoutes(app, context, onRequest) {
     onRequest,
     bodyLimit: MAX_HISTORY_THUMBNAIL_BYTES,
     schema: {
-      summary: "Stores an entry's picture, sent as `image/jpeg`. Replies 204.",
+      summary: "Store an entry's picture, sent as `image/jpeg`. Replies 204.",
       params: entryParamsSchema,
       refusals: ['403 forbidden', '404 not_found'],
     },
@@ -86,7 +86,7 @@ function registerThumbnailRoutes(app, context, onRequest) {
   app.get('/history/:id/thumbnail', {
     onRequest,
     schema: {
-      summary: "Returns an entry's picture as `image/jpeg`, to its owner only.",
+      summary: "Read the JPEG of one of the account's entries.",
       params: entryParamsSchema,
       refusals: ['403 forbidden', '404 not_found'],
     },
@@ -100,6 +100,5 @@ function registerThumbnailRoutes(app, context, onRequest) {
 export function registerHistoryRoutes(app, context) {
   const onRequest = [createAuthenticator(context), refuseGuest];
   registerEntryRoutes(app, context, onRequest);
-  // The scope keeps the JPEG parser away from the other routes.
-  app.register(async (scope) => registerThumbnailRoutes(scope, context, onRequest));
+  registerThumbnailRoutes(app, context, onRequest);
 }

@@ -4,9 +4,8 @@ import nodemailer from 'nodemailer';
 // Shorter than the app's request timeout, so the user is told that mail is unavailable.
 const SMTP_TIMEOUT_MS = 10_000;
 
-/** An SMTP server's reply can quote the recipient, so only the error's code is kept in the message. */
 function throwMailError(cause) {
-  throw new AppError('mail_unavailable', `The SMTP request failed: ${cause.code}`, { cause });
+  throw new AppError('mail_unavailable', 'The SMTP request failed', { cause });
 }
 
 /** Returns null when no SMTP server is set. Both methods reject with `mail_unavailable`. */

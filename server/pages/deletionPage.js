@@ -2,7 +2,7 @@ import { EMAIL_CODE_LENGTH, emailSchema } from '@stowreel/contract';
 import { deleteAccountsWithCode, requestDeletionCode } from '../accounts/deletion.js';
 import { CODE_LIFETIME_MINUTES } from '../accounts/emailCodes.js';
 import { INVALID_EMAIL_TEXT, renderAlert, renderEmailField, renderField } from './formFields.js';
-import { readField, sendRefusedForm } from './formSubmission.js';
+import { readField, sendFailedForm } from './formSubmission.js';
 import { html } from './html.js';
 import { sendPage } from './layout.js';
 
@@ -79,7 +79,7 @@ export function registerDeletionPage(app, context) {
     try {
       await requestDeletionCode(context, { email, clientKey });
     } catch (error) {
-      return sendRefusedForm(reply, error, (alertText) => renderEmailForm({ email, alertText }));
+      return sendFailedForm(reply, error, (alertText) => renderEmailForm({ email, alertText }));
     }
     return sendPage(reply, renderCodeForm({ email }));
   }
@@ -92,7 +92,7 @@ export function registerDeletionPage(app, context) {
         const codeError = 'That code is wrong or has expired.';
         return sendPage(reply, renderCodeForm({ email, code, codeError }), 403);
       }
-      return sendRefusedForm(reply, error, (alertText) =>
+      return sendFailedForm(reply, error, (alertText) =>
         renderCodeForm({ email, code, alertText }),
       );
     }

@@ -6,26 +6,21 @@ export function readField(request, name) {
   return typeof value === 'string' ? value : '';
 }
 
-/**
- * Answers a rate limit or a mail failure with `renderForm(alertText)`, so that typed text is not
- * lost. Rethrows any other `error`.
- */
-export function sendRefusedForm(reply, error, renderForm) {
-  if (error.code === 'rate_limited') {
-    const delay = new Intl.RelativeTimeFormat('en').format(
-      Math.ceil(error.retryAfterSec / 60),
-      'minute',
-    );
-    reply.header('retry-after', error.retryAfterSec);
-    return sendPage(reply, renderForm(`Too many attempts. Try again ${delay}.`), 429);
+function describeFailure({ code, retryAfterSec }) {
+  if (code === 'rate_limited') {
+    const delay = new Intl.RelativeTimeFormat('en').format(Math.ceil(retryAfterSec / 60), 'minute');
+    return `Too many attempts. Try again ${delay}.`;
   }
-  if (error.code === 'mail_unavailable') {
-    reply.log.error({ errorCode: error.code }, error.message);
-    return sendPage(
-      reply,
-      renderForm('We can’t send e-mail right now. Try again in a few minutes.'),
-      503,
-    );
-  }
-  throw error;
+  return code === 'mail_unavailable'
+    ? 'We can’t send e-mail right now. Try again in a few minutes.'
+    : 'Something went wrong on our side. Try again in a few minutes.';
+}
+
+/** Answers `error` with `renderForm(alertText)`, so that typed text is not lost. */
+export function sendFailedForm(reply, error, renderForm) {
+  const isRateLimited = error.code === 'rate_limited';
+  // The request log prints `failure`.
+  reply.request.failure = { error };
+  if (isRateLimited) reply.header('retry-after', error.retryAfterSec);
+  return sendPage(reply, renderForm(describeFailure(error)), isRateLimited ? 429 : 503);
 }

@@ -23,13 +23,10 @@ async function registerAssets(app) {
   }
 }
 
-export function registerPageRoutes(app, context) {
-  // The scope keeps the form parser and the HTML error page away from the JSON routes.
-  app.register(async (scope) => {
-    await scope.register(formBody);
-    await registerAssets(scope);
-    registerSupportPage(scope, context);
-    registerPrivacyPage(scope);
-    registerDeletionPage(scope, context);
-  });
+export async function registerPageRoutes(app, context) {
+  await app.register(formBody);
+  await registerAssets(app);
+  registerSupportPage(app, context);
+  registerPrivacyPage(app);
+  registerDeletionPage(app, context);
 }

@@ -2,7 +2,7 @@ import { emailSchema } from '@stowreel/contract';
 import { HOUR_MS } from '../durations.js';
 import { buildSupportMessage } from '../mail/messages.js';
 import { INVALID_EMAIL_TEXT, renderAlert, renderEmailField, renderField } from './formFields.js';
-import { readField, sendRefusedForm } from './formSubmission.js';
+import { readField, sendFailedForm } from './formSubmission.js';
 import { html } from './html.js';
 import { sendPage } from './layout.js';
 
@@ -77,9 +77,7 @@ export function registerSupportPage(app, { mailer, settings, rateLimiter, limits
       });
       await mailer.sendMail(buildSupportMessage({ supportEmail, email, message }));
     } catch (error) {
-      return sendRefusedForm(reply, error, (alertText) =>
-        renderForm({ ...typedValues, alertText }),
-      );
+      return sendFailedForm(reply, error, (alertText) => renderForm({ ...typedValues, alertText }));
     }
     return sendPage(reply, renderSentPage(email));
   });
