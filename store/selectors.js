@@ -22,8 +22,13 @@ export function canCancelDownload({ state }) {
   return CANCELLABLE_STATES.includes(state);
 }
 
-export function canRetryDownload({ state, errorCode }) {
-  return state === 'failed' && !PERMANENT_ERROR_CODES.includes(errorCode);
+/** Accepts a download or a job. */
+export function hasPermanentError({ errorCode }) {
+  return PERMANENT_ERROR_CODES.includes(errorCode);
+}
+
+export function canRetryDownload(download) {
+  return download.state === 'failed' && !hasPermanentError(download);
 }
 
 /** `serverJobId` is stored before the job is requested; `tempFileUrl` comes with the reply. */

@@ -5,6 +5,7 @@ import {
   hasConfirmedJob,
   isUnfinishedDownload,
 } from '../../store/selectors.js';
+import { ignoreFailure } from '../ignoreFailure.js';
 import { getPageItemFields, getVideoFields, isSameVideo } from './videoFields.js';
 
 export function createEnqueueActions({ services, stores, permissions, downloadActions }) {
@@ -53,15 +54,18 @@ export function createEnqueueActions({ services, stores, permissions, downloadAc
     return id;
   }
 
-  /** Queues all of `videos`, or none when they exceed the quota. Returns the download ids. */
-  function enqueueVideos(videos) {
+  /** Queues all of `videos`, or none when they exceed the quota. Resolves to the download ids. */
+  async function enqueueVideos(videos) {
     assertQuota(videos.filter(needsQuota).length);
     permissions.requestPermissions();
-    return videos.map(enqueueVideo);
+    const ids = videos.map(enqueueVideo);
+    // If storage keeps failing, the download fails at its first checkpoint and shows the error.
+    await ignoreFailure(stores.downloads.getState().flush());
+    return ids;
   }
 
   async function enqueueDownload(videoInfo, quality) {
-    const [id] = enqueueVideos([getVideoFields(videoInfo, quality)]);
+    const [id] = await enqueueVideos([getVideoFields(videoInfo, quality)]);
     return id;
   }
 

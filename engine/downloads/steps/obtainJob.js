@@ -1,4 +1,5 @@
 import { AppError } from '@stowreel/contract';
+import { hasPermanentError } from '../../../store/selectors.js';
 import { getVideoFields } from '../videoFields.js';
 import { assertSpaceForNewJob } from './freeSpace.js';
 import { fetchJob } from './jobStatus.js';
@@ -29,7 +30,7 @@ async function requestJob(task) {
   const { serverJobId, jobToken, quality } = task.getDownload();
   const id = serverJobId ?? task.services.createId();
   await task.saveCheckpoint({ serverJobId: id, tempFileUrl: null });
-  // Not abortable: after a cancel, the DELETE must not overtake this request.
+  // Sent without `signal`: the server counts the job either way, so a pause keeps the reply.
   return callApiWithRetries(task, task.services.api.createJob, { id, jobToken, quality });
 }
 
@@ -58,7 +59,7 @@ async function findOrCreateJob(task) {
     await discardPartialFile(task);
     return createJob(task);
   }
-  if (job.status === 'failed' && isRetryPending) {
+  if (job.status === 'failed' && isRetryPending && !hasPermanentError(job)) {
     await discardPartialFile(task);
     return callApiWithRetries(task, task.services.api.retryJob, { id });
   }
