@@ -1,10 +1,9 @@
+import { convertToAsciiDigits } from '@stowreel/contract';
+
 // Listed by block, because \p{M} would also remove the vowel signs that spell Devanagari words.
 const LATIN_ACCENTS = /[\u0300-\u036F]/g;
 const ARABIC_MARKS_AND_TATWEEL = /[\u0610-\u061A\u064B-\u065F\u0670\u06D6-\u06ED\u0640]/g;
 const INVISIBLE_CHARACTERS = /\p{Cf}|\uFE0F/gu;
-// Arabic-Indic, Urdu and Devanagari digits.
-const LOCAL_DIGITS = /[٠-٩۰-۹०-९]/g;
-const ZERO_CODE_POINTS = [0x0966, 0x06f0, 0x0660];
 
 // Variants that Unicode does not decompose, and that keyboards type differently.
 const BASE_LETTERS = {
@@ -29,19 +28,13 @@ const LETTER_VARIANTS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g
 
 const searchTextCache = new WeakMap();
 
-function convertToAsciiDigit(digit) {
-  const codePoint = digit.codePointAt(0);
-  return String(codePoint - ZERO_CODE_POINTS.find((zero) => zero <= codePoint));
-}
-
 function foldText(text) {
-  return text
+  return convertToAsciiDigits(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(LATIN_ACCENTS, '')
     .replace(ARABIC_MARKS_AND_TATWEEL, '')
     .replace(INVISIBLE_CHARACTERS, '')
-    .replace(LOCAL_DIGITS, convertToAsciiDigit)
     .replace(LETTER_VARIANTS, (letter) => BASE_LETTERS[letter]);
 }
 
