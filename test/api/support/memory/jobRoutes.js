@@ -26,6 +26,7 @@ function createFileReply({ bytes, etag, headers }) {
 /** A job is ready `preparationMs` after it starts. Set its `failure` to `{errorCode}` to fail it. */
 export function createJobRoutes(context) {
   const { state, clock, baseUrl, preparationMs, videoBytes } = context;
+  const cancelledIds = new Set();
   const isExpired = (record) => clock.now() >= record.createdAt + JOB_LIFETIME_MS;
 
   function getJob(jobId) {
@@ -75,6 +76,7 @@ export function createJobRoutes(context) {
     'POST /jobs': (request) => {
       const { id: userId } = authenticateUser(context, request);
       const body = parseBody(jobRequestSchema, request.body);
+      if (cancelledIds.has(body.id)) throw createRefusal(410, 'gone');
       if (state.jobs.has(body.id)) return createJobReply(getOwnedJob(request, body.id));
 
       const description = state.descriptions.get(body.jobToken);
@@ -115,6 +117,7 @@ export function createJobRoutes(context) {
       const user = authenticateUser(context, request);
       const job = state.jobs.get(request.id);
       if (job?.userId === user.id) job.isDeleted = true;
+      if (!job) cancelledIds.add(request.id);
       return createEmptyReply();
     },
 
