@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-const CACHE_ROOT = path.join(import.meta.dirname, '..', '.cache');
+export const CACHE_ROOT = path.join(import.meta.dirname, '..', '.cache');
 
 /** Returns a directory that `generateFiles` fills once for each distinct `name` and `inputs`. */
 export async function getCachedDirectory({ name, inputs, generateFiles }) {

@@ -20,9 +20,15 @@ async function runMaintenanceQuery(text, values) {
     connectionString: getDatabaseUrl(MAINTENANCE_DATABASE),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
-  await client.connect();
   try {
+    await client.connect();
     return await client.query(text, values);
+  } catch (cause) {
+    throw new Error(
+      `PostgreSQL at ${client.host}:${client.port} is not usable (${cause.message || cause.code}). ` +
+        'Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT for a role with CREATEDB.',
+      { cause },
+    );
   } finally {
     await client.end();
   }

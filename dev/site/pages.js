@@ -23,21 +23,23 @@ export function renderIndexPage(links) {
   return renderPage({ title: 'Sample videos', body: `<ul>${listItems.join('')}</ul>` });
 }
 
+export function renderVideoMetadata(properties) {
+  const videoObject = { '@context': 'https://schema.org', '@type': 'VideoObject', ...properties };
+  return `<script type="application/ld+json">${JSON.stringify(videoObject)}</script>`;
+}
+
 export function renderWatchPage({ title, format }, mediaUrl) {
   const { fileName, durationSec } = FORMATS[format];
   const thumbnailUrl = `${mediaUrl}/poster.jpg`;
-  const videoObject = {
-    '@context': 'https://schema.org',
-    '@type': 'VideoObject',
+  const metadata = renderVideoMetadata({
     name: title,
     thumbnailUrl,
     duration: `PT${durationSec}S`,
     contentUrl: `${mediaUrl}/${fileName}`,
-  };
+  });
   return renderPage({
     title,
-    head: `<meta property="og:image" content="${thumbnailUrl}">
-<script type="application/ld+json">${JSON.stringify(videoObject)}</script>`,
+    head: `<meta property="og:image" content="${thumbnailUrl}">${metadata}`,
     body: `<img src="${thumbnailUrl}" alt=""><p>Paste this page's address into Stowreel.</p>`,
   });
 }
