@@ -1,5 +1,5 @@
 module.exports = {
-  content: { relative: true, files: ['./{app,components,style}/**/*.{js,jsx}'] },
+  content: [`${__dirname}/{app,components,style}/**/*.{js,jsx}`],
   presets: [require('nativewind/preset')],
   // NativeWind lets the theme setting override the system scheme only in this mode.
   darkMode: 'class',

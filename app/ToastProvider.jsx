@@ -33,11 +33,10 @@ export function ToastProvider({ children }) {
 }
 
 /** Draws the toast inside the focused screen, because native modals cover the app's root view. */
-export function ToastOutlet({ bottomInset }) {
+export function ToastOutlet({ bottomInset = 0, children }) {
   const toast = useContext(CurrentToastContext);
   const showToast = useToast();
   const isFocused = useIsFocused();
-  if (!toast || !isFocused) return null;
 
   function runAction() {
     showToast(null);
@@ -45,8 +44,13 @@ export function ToastOutlet({ bottomInset }) {
   }
 
   return (
-    <View className="absolute end-4 start-4 mb-3" style={{ bottom: bottomInset }}>
-      <Toast message={toast.message} actionLabel={toast.actionLabel} onAction={runAction} />
-    </View>
+    <>
+      {children}
+      {toast && isFocused && (
+        <View className="absolute end-4 start-4 mb-3" style={{ bottom: bottomInset }}>
+          <Toast message={toast.message} actionLabel={toast.actionLabel} onAction={runAction} />
+        </View>
+      )}
+    </>
   );
 }

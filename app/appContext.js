@@ -1,12 +1,13 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-/** Holds `{ services, stores, engine, formatters }`, which are created once, outside React. */
+/** Holds `{ services, stores, engine }`, which are created once, outside React. */
 export const AppContext = createContext(null);
+export const FormattersContext = createContext(null);
 
 export const useServices = () => useContext(AppContext).services;
 export const useEngine = () => useContext(AppContext).engine;
-export const useFormatters = () => useContext(AppContext).formatters;
+export const useFormatters = () => useContext(FormattersContext);
 
 /** For reading current state in a callback. The hooks below subscribe to it. */
 export const useStores = () => useContext(AppContext).stores;

@@ -6,11 +6,12 @@ import { Spinner } from './Spinner.jsx';
 
 const VARIANTS = {
   primary: { fillClass: 'bg-accent', tone: 'inverse' },
-  tinted: { fillClass: 'bg-tint', tone: 'accent' },
-  neutral: { fillClass: 'bg-tile', tone: 'ink' },
+  tinted: { fillClass: 'border border-outline bg-tint', tone: 'accent' },
+  neutral: { fillClass: 'border border-outline bg-tile', tone: 'ink' },
+  raised: { fillClass: 'bg-page', tone: 'ink' },
   plain: { fillClass: 'bg-transparent', tone: 'accent' },
   danger: { fillClass: 'bg-danger', tone: 'inverse' },
-  dangerTinted: { fillClass: 'bg-danger-tint', tone: 'danger' },
+  dangerTinted: { fillClass: 'border border-outline bg-danger-tint', tone: 'danger' },
 };
 const DISABLED_VARIANT = { fillClass: 'bg-divider', tone: 'soft' };
 

@@ -2,9 +2,8 @@ import { getLayoutDirection } from './languages.js';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-/** Returns functions that write values as the language and region of `i18n` do. */
-export function createFormatters(i18n) {
-  const { language, t } = i18n;
+/** Returns functions that write values in the conventions of `language`, a tag such as ar-EG. */
+export function createFormatters({ language, t }) {
   // The right-to-left mark stops adjacent Latin parts from merging into one left-to-right run.
   const detailSeparator = getLayoutDirection(language) === 'rtl' ? ' \u200F· ' : ' · ';
   const integerFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 0 });

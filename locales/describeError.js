@@ -37,6 +37,7 @@ const KEYS_BY_REASON = {
   region: 'errors.region',
   source_blocked: 'errors.sourceBlocked',
   source_unreachable: 'errors.sourceUnreachable',
+  server_unreachable: 'errors.serverUnreachable',
   damaged: 'errors.damaged',
   busy: 'errors.busy',
 };

@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { getAvailableQuota } from '../store/selectors.js';
+import { useDownloads, useServices, useSession } from './appContext.js';
+
+/** Returns `{ limit, remaining, resetsAt }`, and rolls over when the day ends. */
+export function useAvailableQuota() {
+  const { clock, lifecycle } = useServices();
+  const [nowMs, setNowMs] = useState(clock.now);
+  const quota = useSession((session) => session.quota);
+  const availableQuota = useDownloads(
+    useShallow(({ items }) => getAvailableQuota({ quota, downloads: items, nowMs })),
+  );
+  const { resetsAt } = availableQuota;
+
+  useEffect(() => {
+    const readClock = () => setNowMs(clock.now());
+    const timer = setTimeout(readClock, Date.parse(resetsAt) - clock.now());
+    // Timers do not run in the background.
+    const unsubscribe = lifecycle.subscribe(readClock);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [clock, lifecycle, resetsAt]);
+
+  return availableQuota;
+}
