@@ -4,10 +4,15 @@ import { deleteEmailCodes, redeemEmailCode, sendEmailCode } from './emailCodes.j
 import { createGuestSession } from './guests.js';
 import { clearPasswordFailures } from './signInThrottle.js';
 
+function findAccounts(database, email) {
+  return database.selectFrom('users').select(['id', 'email']).where('email', '=', email).execute();
+}
+
 /** Removes what does not cascade from the user's row. It runs first, so it can be retried. */
 async function deleteUnlinkedData(context, user) {
   await deleteUserMedia(context, user.id);
-  if (!user.email) return;
+  // Another account with the same address keeps the limits that protect it.
+  if (!user.email || (await findAccounts(context.database, user.email)).length > 1) return;
   await deleteEmailCodes(context, user.email);
   await clearPasswordFailures(context, user.email);
 }
@@ -34,10 +39,6 @@ export function deleteSession(context, { user, sessionId }) {
   // A guest cannot be reached without its only session.
   if (user.isAnonymous) return deleteUser(context, user);
   return replaceWithGuest(context, { table: 'sessions', id: sessionId, previousUserId: user.id });
-}
-
-function findAccounts(database, email) {
-  return database.selectFrom('users').select(['id', 'email']).where('email', '=', email).execute();
 }
 
 export async function requestDeletionCode(context, { email, clientKey }) {

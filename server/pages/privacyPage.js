@@ -12,8 +12,8 @@ const SECTIONS = {
   'On our server': {
     'Links and videos':
       'We keep a link, its title, its picture and the prepared video only to make your download. The video goes once your phone has saved it, and all of them go within 24 hours.',
-    'A guest number':
-      'The app gets a random number that counts your downloads for the daily limit. It is deleted after a year without use.',
+    'Random numbers':
+      'The app gets a random number that counts your downloads for the daily limit. Each download leaves another random number, with no link or title. A guest’s numbers are deleted after a year without use.',
     'Your account, if you make one':
       'Your e-mail address, a one-way hash of your password or your Google or Apple account number, and your history with its pictures, until you delete them. A removed entry leaves only a random number and a time, so your other phones remove it too.',
     'Protection against abuse':

@@ -161,6 +161,10 @@ textarea,
   font: inherit;
 }
 
+.field :focus-visible {
+  outline-offset: -1px;
+}
+
 textarea {
   resize: vertical;
 }

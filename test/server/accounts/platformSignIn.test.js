@@ -10,6 +10,7 @@ import {
 import { MINUTE_MS } from '../../../server/durations.js';
 import { assertRefusal } from '../support/assertRefusal.js';
 import { generateEmail, getSuccessBody } from './support/createAccountClient.js';
+import { findUserTables } from './support/findUserTables.js';
 import { startAccountServer } from './support/startAccountServer.js';
 
 const signInProvider = await startSignInProvider();
@@ -89,12 +90,25 @@ test('an identity is not linked to a password account with the same address', as
 
 test('a platform account gets no reset code', async () => {
   const email = generateEmail();
-  await signInAs(await createGuestWithNonce(), email);
+  const { userId } = await signInAs(await createGuestWithNonce(), email);
   assert.equal((await postJson('/auth/code', { email })).status, 202);
-  assert.deepEqual(
-    await server.context.database.selectFrom('emailCodes').selectAll().execute(),
-    [],
-  );
+  assert.deepEqual(await findUserTables(server.context, { userId, email }), ['sessions', 'users']);
+});
+
+test('the deletion page deletes a platform account by its verified address', async () => {
+  const email = generateEmail();
+  const { userId } = await signInAs(await createGuestWithNonce(), email);
+  const code = await server.receiveCode(email, () => postJson('/account/delete', { email }));
+  await postJson('/account/delete', { email, code });
+  assert.deepEqual(await findUserTables(server.context, { userId, email }), []);
+});
+
+test("deleting an account with the same address does not lift a platform account's mail limit", async () => {
+  const { email, token } = await server.createAccount();
+  await signInAs(await createGuestWithNonce(), email);
+  await Promise.all(Array.from({ length: 5 }, () => postJson('/account/delete', { email })));
+  await server.sendRequest('DELETE', '/account', { token });
+  assert.equal((await postJson('/account/delete', { email })).status, 429);
 });
 
 test('an address is kept only when the provider has verified it', async () => {

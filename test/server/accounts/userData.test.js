@@ -7,7 +7,6 @@ import {
   buildJpeg,
   createHistoryClient,
 } from '../history/support/createHistoryClient.js';
-import { assertRefusal } from '../support/assertRefusal.js';
 import { findTablesContaining, isStorageEmpty, listObjectKeys } from '../support/storedData.js';
 import { createReadyJob, startStubJob } from '../support/stubJobs.js';
 import { createTestUser } from '../support/testUser.js';
