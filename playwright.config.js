@@ -4,7 +4,7 @@ import { getChromiumLaunchOptions } from './dev/chromium.js';
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.js',
-  globalSetup: './test/browser/support/servePreview.js',
+  globalSetup: './test/browser/support/globalSetup.js',
   workers: 2,
   forbidOnly: true,
   reporter: 'list',

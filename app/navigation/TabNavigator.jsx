@@ -16,7 +16,9 @@ function renderBottomArea({ state, navigation }) {
   const isDownloadsFocused = state.routes[state.index].name === 'Downloads';
   return (
     <>
-      <SessionExpiredNotice onSignIn={() => navigation.navigate('Account')} />
+      <SessionExpiredNotice
+        onSignIn={() => navigation.navigate('Account', { stepName: 'signIn' })}
+      />
       {!isDownloadsFocused && (
         <RunningDownloadCard onOpen={() => navigation.navigate('Downloads')} />
       )}

@@ -5,10 +5,8 @@ import send from '@fastify/send';
 import Fastify from 'fastify';
 import { runExpo } from '../../../dev/preview/runExpo.js';
 
-/** Exports the preview once per run. A preview that already runs at PREVIEW_URL is used instead. */
-export default async function servePreview() {
-  if (process.env.PREVIEW_URL) return undefined;
-
+/** Exports a production build of the preview and serves it on a free port. */
+export async function servePreview() {
   const root = await mkdtemp(path.join(tmpdir(), 'stowreel-preview-'));
   await runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', root]);
 
@@ -17,10 +15,12 @@ export default async function servePreview() {
     const { statusCode, headers, stream } = await send(raw, `/${params['*']}`, { root });
     return reply.code(statusCode).headers(headers).send(stream);
   });
-  process.env.PREVIEW_URL = await app.listen({ host: '127.0.0.1', port: 0 });
 
-  return async () => {
-    await app.close();
-    await rm(root, { recursive: true });
+  return {
+    url: await app.listen({ host: '127.0.0.1', port: 0 }),
+    async close() {
+      await app.close();
+      await rm(root, { recursive: true });
+    },
   };
 }
