@@ -2,19 +2,13 @@ import { AppError } from '@stowreel/contract';
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '../../../services/api/createApiClient.js';
 import { createConnection } from './createConnection.js';
+import { createMemoryStorage } from './createMemoryStorage.js';
 import { createMemoryTransfer } from './createMemoryTransfer.js';
 
-function createStorage({ device: { storage }, appProcess }) {
-  const nativeMethods = appProcess.createService('storage', {
-    getAllKeys: () => [...storage.keys()],
-    setItem: (key, text) => storage.set(key, text),
-    removeItem: (key) => storage.delete(key),
-    multiGet: (keys) => keys.map((key) => [key, storage.get(key) ?? null]),
-    multiSet: (rows) => rows.forEach(([key, text]) => storage.set(key, text)),
-    multiRemove: (keys) => keys.forEach((key) => storage.delete(key)),
-  });
-  // History reads 256 keys at each launch, and those reads would attract most of the kills.
-  return { ...nativeMethods, getItem: async (key) => storage.get(key) ?? null };
+function createStorage({ device, appProcess }) {
+  const { getItem, ...methods } = createMemoryStorage(device.storage);
+  // History reads 256 keys at each launch, and most kills would land on those reads.
+  return { getItem, ...appProcess.createService('storage', methods) };
 }
 
 function createSecrets({ device, appProcess }) {
