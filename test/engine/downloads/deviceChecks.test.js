@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  advanceUntilState,
   analyseVideo,
   MINUTE_MS,
   retryUntilSaved,
