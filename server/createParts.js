@@ -4,9 +4,8 @@ import { DEFAULT_LIMITS } from './limits.js';
 import { createLogger } from './logger.js';
 import { createMailer } from './mail/createMailer.js';
 import { createMedia } from './media/index.js';
+import { createObjectStore } from './storage/createObjectStore.js';
 import { createStorageDirectories, getStorageDirectories } from './storage/directories.js';
-import { createDiskStore } from './storage/diskStore.js';
-import { createS3Store } from './storage/s3Store.js';
 
 /**
  * Builds the argument of `startServer` from `settings`. A part in `overrides` replaces the real
@@ -16,7 +15,6 @@ export async function createParts(settings, overrides = {}) {
   const { fetchAllow, denyHosts } = settings;
   const logger = overrides.logger ?? createLogger();
   const limits = { ...DEFAULT_LIMITS, ...overrides.limits };
-  const directories = getStorageDirectories(settings);
   await createStorageDirectories(settings);
 
   const media =
@@ -24,7 +22,7 @@ export async function createParts(settings, overrides = {}) {
     (await createMedia({
       fetchAllow,
       denyHosts,
-      scratchDirectory: directories.probeScratch,
+      scratchDirectory: getStorageDirectories(settings).probeScratch,
       logger,
       limits: limits.media,
     }));
@@ -32,9 +30,7 @@ export async function createParts(settings, overrides = {}) {
   return {
     settings,
     database: createDatabase({ settings, limits, logger }),
-    objectStore: settings.s3Endpoint
-      ? createS3Store(settings)
-      : createDiskStore(directories.videos),
+    objectStore: createObjectStore(settings),
     media,
     mailer: createMailer(settings),
     identityProviders: createIdentityProviders(settings),

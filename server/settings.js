@@ -43,14 +43,18 @@ const hostNameSchema = z
   .refine(Boolean, 'must list valid host names');
 
 // A number is a count of proxy hops; `true` is one hop and `false` is none.
-const trustProxySchema = z.union(
-  [
-    z.string().regex(/^\d+$/).transform(Number),
-    z.stringbool().transform(Number),
-    createListSchema(z.string().refine(isProxyAddress)),
-  ],
-  'must be a number of proxies, or a list of IP addresses and CIDR ranges',
-);
+const trustProxySchema = z.union([
+  z.string().regex(/^\d+$/, { abort: true }).transform(Number),
+  z.stringbool().transform(Number),
+  createListSchema(
+    z
+      .string()
+      .refine(
+        isProxyAddress,
+        'must be a number of proxies, or a list of IP addresses and CIDR ranges',
+      ),
+  ),
+]);
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),

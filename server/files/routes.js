@@ -9,23 +9,23 @@ import { sendVideo } from './sendVideo.js';
 const RECHECK_INTERVAL_MS = 10_000;
 
 /**
+ * Returns the ended job, or null if the connection closes first.
+ *
  * Sends nothing while the job is processing, also through a database outage: any complete reply
  * ends an iOS background download, whereas the system itself retries a closed connection.
  */
 async function waitForJobEnd(context, { jobId, reply, heldReplies }) {
   const watcher = watchJob(context, jobId, reply);
-  let job = await getJob(context, jobId);
   heldReplies.add(reply);
   try {
-    while (job.status === 'processing' && !reply.raw.destroyed) {
-      await watcher.waitForChange(RECHECK_INTERVAL_MS);
-      try {
-        job = await getJob(context, jobId);
-      } catch (error) {
+    while (!reply.raw.destroyed) {
+      const job = await getJob(context, jobId).catch((error) => {
         if (error.code === 'gone') throw error;
-      }
+      });
+      if (job && job.status !== 'processing') return job;
+      await watcher.waitForChange(RECHECK_INTERVAL_MS);
     }
-    return job;
+    return null;
   } finally {
     heldReplies.delete(reply);
   }
@@ -40,7 +40,7 @@ export function registerFileRoutes(app, context) {
   async function serveFile(request, reply) {
     const jobId = request.params.id;
     const job = await waitForJobEnd(context, { jobId, reply, heldReplies });
-    if (reply.raw.destroyed) {
+    if (!job) {
       reply.hijack();
       return;
     }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { maxHeaderSize } from 'node:http';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { AppError } from '@stowreel/contract';
@@ -66,6 +67,7 @@ export async function createHttpApp({ settings: { trustProxy }, limits, logger }
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     http: { keepAlive: true, keepAliveInitialDelay: TCP_KEEP_ALIVE_DELAY_MS },
     trustProxy: Array.isArray(trustProxy) ? trustProxy : (_address, hop) => hop < trustProxy,
+    routerOptions: { maxParamLength: maxHeaderSize },
     genReqId: () => randomUUID(),
     frameworkErrors: sendErrorReply,
     return503OnClosing: false,

@@ -7,8 +7,7 @@ import { enqueueRunnableJobs, lockUser } from './scheduling.js';
 export async function cancelJob(context, { jobId, userId }) {
   const { database, rateLimiter, limits } = context;
   const deletedJobs = await database.transaction().execute(async (trx) => {
-    const userExists = await lockUser(trx, userId);
-    if (!userExists) return [];
+    await lockUser(trx, userId);
 
     // A cancel can overtake its POST /jobs. Reserving the id makes that request fail uncounted.
     const isUnknownId = await reserveJobId(trx, { jobId, userId });

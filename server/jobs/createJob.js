@@ -60,8 +60,7 @@ export async function createJob(context, { jobId, userId, clientKey, jobToken, q
   await Promise.all([checkStorage(context, option.sizeBytes), checkBacklog(context)]);
 
   await database.transaction().execute(async (trx) => {
-    const userExists = await lockUser(trx, userId);
-    if (!userExists) throw new AppError('unauthorized', 'The user has been deleted');
+    await lockUser(trx, userId);
     const isNewId = await reserveJobId(trx, { jobId, userId });
     if (!isNewId) return;
 

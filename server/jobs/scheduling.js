@@ -6,17 +6,11 @@ export const COPY_TASK = 'copy_video';
 export const CONVERSION_TASK = 'convert_video';
 
 /**
- * Serialises changes to one user's jobs until `trx` ends, and returns whether the user exists.
+ * Serialises changes to one user's jobs until `trx` ends.
  * To avoid deadlocks, take it before locking any job row.
  */
 export async function lockUser(trx, userId) {
-  const user = await trx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  return user !== undefined;
+  await trx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
 }
 
 /**
