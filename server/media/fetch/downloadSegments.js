@@ -26,24 +26,19 @@ export async function downloadSegments({ session, stream, file, onHead, onProgre
     return { segment, index, piece: await fetchSegment(segment, options) };
   }
 
-  const periods = [{ file }];
+  const periodFiles = [file];
+  let previousPiece = null;
   for await (const { segment, index, piece } of pMapIterable(segments, fetchPiece, PIECE_WINDOW)) {
-    if (segment.startsNewPeriod) periods.push({ file: new GrowingFile(session.createFilePath()) });
-    const period = periods.at(-1);
-    if (piece.container) {
-      if (period.lastPiece) assertSegmentFollows(period.lastPiece, piece);
-      else period.taggedStartSec = piece.taggedStartSec;
-      period.lastPiece = piece;
-    }
-    await period.file.appendPiece(piece.filePath);
+    if (segment.startsNewPeriod) periodFiles.push(new GrowingFile(session.createFilePath()));
+    else if (previousPiece?.container && piece.container)
+      assertSegmentFollows(previousPiece, piece);
+    await periodFiles.at(-1).appendPiece(piece.filePath);
+    previousPiece = piece;
     onProgress((index + 1) / segments.length);
   }
 
   return {
-    periods: periods.map(({ file: { filePath }, taggedStartSec }) => ({
-      filePath,
-      taggedStartSec,
-    })),
+    periodPaths: periodFiles.map(({ filePath }) => filePath),
     manifestDurationSec: segments.reduce((sum, { durationSec }) => sum + (durationSec ?? 0), 0),
   };
 }

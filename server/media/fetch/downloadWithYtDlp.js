@@ -5,6 +5,7 @@ import { createSourceError, createStatusError } from '../../network/sourceErrors
 import { isInputRejection } from '../tools/runTool.js';
 import { runYtDlp } from '../tools/runYtDlp.js';
 import { MAX_CONNECTIONS } from './createFetchSession.js';
+import { assertFileNotTruncated } from './inspectSegment.js';
 import { splitPeriods } from './splitPeriods.js';
 import { watchThroughput } from './watchThroughput.js';
 
@@ -90,5 +91,7 @@ export async function downloadWithYtDlp({ session, stream, onProgress }) {
   } finally {
     supervisor.stop();
   }
-  return { periods: await splitPeriods({ session, filePath: path.join(directory, OUTPUT_NAME) }) };
+  const filePath = path.join(directory, OUTPUT_NAME);
+  await assertFileNotTruncated({ filePath, signal: session.signal });
+  return { periodPaths: await splitPeriods({ session, filePath }) };
 }

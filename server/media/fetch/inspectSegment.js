@@ -1,14 +1,16 @@
 import { stat } from 'node:fs/promises';
 import { createSourceError } from '../../network/sourceErrors.js';
 import { findBoxes, iterateFileBoxes, readFileBox } from '../tools/mp4Boxes.js';
+import { readPackedAudioTimestamp } from '../tools/packedAudio.js';
 import { readFileRange } from '../tools/readFileRange.js';
 import {
+  endsWithFullPacket,
+  estimateEndTimestamp,
   isTransportStream,
-  readEnding,
   readFirstTimestamps,
   TS_CLOCK_HZ,
   TS_PACKET_BYTES,
-} from './transportStream.js';
+} from '../tools/transportStream.js';
 
 const WINDOW_BYTES = 512 * TS_PACKET_BYTES;
 const MP4_FIRST_BOXES = ['ftyp', 'styp', 'sidx', 'moof', 'moov', 'emsg', 'prft', 'free', 'uuid'];
@@ -16,8 +18,7 @@ const WEBM_CLUSTER_ID = '1f43b675';
 const WEBM_HEADER_ID = '1a45dfa3';
 // An ID3 tag, or the sync word of ADTS, MP3 or AC-3.
 const PACKED_AUDIO_SIGNATURE = /^(494433|ff[ef]|0b77)/;
-const PACKED_AUDIO_TIMESTAMP_OWNER = 'com.apple.streaming.transportStreamTimestamp\0';
-// Playlists may round durations to whole seconds, and the last frame's duration is not counted.
+// Playlists may round durations to whole seconds.
 const MAX_SHORTFALL_SEC = 0.6;
 const MAX_SHORTFALL_FRACTION = 0.25;
 
@@ -49,14 +50,14 @@ async function inspectTransportStream({ filePath, size, head, durationSec }) {
   if (size % TS_PACKET_BYTES !== 0) throw createTruncatedError();
   const startTimes = readFirstTimestamps(head);
   const tail = await readFileRange(filePath, Math.max(size - WINDOW_BYTES, 0), WINDOW_BYTES);
-  const { lastTimestamp, endsInsideFrame } = readEnding(tail);
-  if (endsInsideFrame && lastTimestamp !== null && startTimes.size > 0) {
+  if (endsWithFullPacket(tail)) {
     // One whole segment in 184 ends with a full packet too, so it must also be too short.
-    const coveredSec = (lastTimestamp - Math.min(...startTimes.values())) / TS_CLOCK_HZ;
+    const coveredSec =
+      (estimateEndTimestamp(tail) - Math.min(...startTimes.values())) / TS_CLOCK_HZ;
     const toleranceSec = Math.min(MAX_SHORTFALL_SEC, durationSec * MAX_SHORTFALL_FRACTION);
     if (coveredSec >= 0 && coveredSec < durationSec - toleranceSec) throw createTruncatedError();
   }
-  return { startTimes };
+  return startTimes;
 }
 
 function readTrackFragmentStart(traf) {
@@ -73,25 +74,21 @@ async function inspectMp4({ filePath, size, signal }) {
   if (lastBox?.end !== size || lastBox.type === 'moof' || moof.length === 0) {
     throw createTruncatedError();
   }
-  return { startTimes: new Map(findBoxes(moof, ['traf']).flatMap(readTrackFragmentStart)) };
+  return new Map(findBoxes(moof, ['traf']).flatMap(readTrackFragmentStart));
 }
 
 function inspectWebm({ head }) {
   // The cluster's ID and variable-length size, an optional CRC element, then its timestamp.
   let offset = 4 + (Math.clz32(head[4]) - 23);
   if (head[offset] === 0xbf) offset += 6;
-  if (head[offset] !== 0xe7) return { startTimes: new Map() };
+  if (head[offset] !== 0xe7) return new Map();
   const timestampHex = head.toString('hex', offset + 2, offset + 2 + (head[offset + 1] & 0x7f));
-  return { startTimes: new Map([['cluster', parseInt(timestampHex, 16)]]) };
+  return new Map([['cluster', parseInt(timestampHex, 16)]]);
 }
 
-/** Raw audio frames carry no timestamps, so HLS puts the first one in an ID3 tag. */
 function inspectPackedAudio({ head }) {
-  const ownerOffset = head.indexOf(PACKED_AUDIO_TIMESTAMP_OWNER);
-  if (ownerOffset < 0) return { startTimes: new Map() };
-  const offset = ownerOffset + PACKED_AUDIO_TIMESTAMP_OWNER.length;
-  const timestamp = parseInt(head.toString('hex', offset, offset + 8), 16);
-  return { startTimes: new Map([['audio', timestamp]]), taggedStartSec: timestamp / TS_CLOCK_HZ };
+  const timestamp = readPackedAudioTimestamp(head);
+  return new Map(timestamp === null ? [] : [['audio', timestamp]]);
 }
 
 const INSPECTORS = {
@@ -109,7 +106,8 @@ export async function inspectSegment({ filePath, durationSec, signal }) {
   const outline = await readOutline(filePath);
   const { container } = outline;
   if (!container) throw createSourceError('damaged', 'A segment does not contain media data.');
-  return { container, ...(await INSPECTORS[container]({ ...outline, durationSec, signal })) };
+  const startTimes = await INSPECTORS[container]({ ...outline, durationSec, signal });
+  return { container, startTimes };
 }
 
 /** Throws for the truncations of a single file that ffmpeg does not report. */

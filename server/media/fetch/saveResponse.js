@@ -10,7 +10,8 @@ function convertBodyError(error) {
   if (error instanceof AppError) return error;
   const transportError = convertTransportError(error);
   if (isTimeoutError(transportError)) return transportError;
-  return createSourceError('damaged', 'The response body was cut off.', transportError);
+  const { cause } = transportError;
+  return createSourceError('damaged', 'The response body is truncated.', { cause });
 }
 
 /** Writes the response body to `filePath` through the pipeline `stages`. */

@@ -1,5 +1,5 @@
 import { createSourceError } from '../../network/sourceErrors.js';
-import { TS_CLOCK_PERIOD } from './transportStream.js';
+import { TS_CLOCK_PERIOD } from '../tools/transportStream.js';
 
 function isLater({ container, startTime, previousStartTime }) {
   if (container === 'mp4' || container === 'webm') return startTime > previousStartTime;

@@ -18,21 +18,21 @@ async function findPeriodOffsets(filePath, signal) {
 
 /**
  * yt-dlp writes all periods of a stream into one file, each with its own init segment, of which
- * ffmpeg reads only the first. Resolves to one `{ filePath }` per period.
+ * ffmpeg reads only the first. Resolves to one file path per period.
  */
 export async function splitPeriods({ session, filePath }) {
   const { signal } = session;
   const offsets = await findPeriodOffsets(filePath, signal);
-  if (offsets.length === 1) return [{ filePath }];
+  if (offsets.length === 1) return [filePath];
 
-  const periods = [];
+  const periodPaths = [];
   for (const [index, start] of offsets.entries()) {
     const end = (offsets[index + 1] ?? Infinity) - 1;
     const periodPath = session.createFilePath();
     const periodBytes = createReadStream(filePath, { start, end });
     await pipeline(periodBytes, createWriteStream(periodPath), { signal });
-    periods.push({ filePath: periodPath });
+    periodPaths.push(periodPath);
   }
   await rm(filePath);
-  return periods;
+  return periodPaths;
 }

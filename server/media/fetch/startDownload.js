@@ -11,7 +11,7 @@ async function downloadSingleFile(options) {
   const { filePath } = options.file;
   await downloadFile(options);
   await assertFileNotTruncated({ filePath, signal: options.session.signal });
-  return { periods: [{ filePath }] };
+  return { periodPaths: [filePath] };
 }
 
 const DOWNLOADERS = {
@@ -33,8 +33,8 @@ async function downloadStream(options) {
 
 /**
  * Starts to download one stream of a plan, and returns:
- * - `completion`: resolves to `{ periods: [{ filePath, taggedStartSec? }], manifestDurationSec? }`,
- *   with one period for each stretch of continuous timestamps.
+ * - `completion`: resolves to `{ periodPaths, manifestDurationSec? }`, with one file for each
+ *   period, a run of continuous timestamps.
  * - `head`: resolves to the stream's first bytes, or to null if `file` will not contain all of it.
  * - `file`: the GrowingFile that receives the stream.
  */

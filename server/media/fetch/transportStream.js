@@ -50,18 +50,18 @@ export function readFirstTimestamps(bytes) {
   return timestamps;
 }
 
-/**
- * Describes the end of a segment: the latest timestamp in `bytes` (or null), and whether the last
- * TS packet is full. A frame's last packet is almost always padded by an adaptation field.
- */
-export function readEnding(bytes) {
-  const packets = [...iteratePackets(bytes)];
-  const timestamps = packets.map(parseTimestamp).filter((timestamp) => timestamp !== null);
-  const lastPacket = packets.at(-1);
-  const isTableOrNullPacket =
-    lastPacket.pid === NULL_PID || (lastPacket.isUnitStart && parseTimestamp(lastPacket) === null);
-  return {
-    lastTimestamp: timestamps.length > 0 ? Math.max(...timestamps) : null,
-    endsInsideFrame: !lastPacket.hasAdaptationField && !isTableOrNullPacket,
-  };
+/** The latest timestamp in `bytes` plus the longest interval between two, or else one second. */
+export function estimateEndTimestamp(bytes) {
+  const timestamps = [...iteratePackets(bytes)]
+    .flatMap((packet) => parseTimestamp(packet) ?? [])
+    .sort((a, b) => a - b);
+  const intervals = timestamps.slice(1).map((timestamp, index) => timestamp - timestamps[index]);
+  return Math.max(...timestamps) + (intervals.length > 0 ? Math.max(...intervals) : TS_CLOCK_HZ);
+}
+
+/** A sign of truncation: the last packet of a frame is almost always padded. */
+export function endsWithFullPacket(bytes) {
+  const [packet] = iteratePackets(bytes.subarray(-TS_PACKET_BYTES));
+  const isTable = packet.isUnitStart && parseTimestamp(packet) === null;
+  return !packet.hasAdaptationField && !isTable && packet.pid !== NULL_PID;
 }

@@ -5,13 +5,15 @@ import {
   getConvertedAudioBitrate,
   getConvertedVideoBitrate,
 } from './compatibility.js';
+import { findFirstPacket } from './sourceTimeline.js';
 
 // The verification checks that a copied track can fail and a converted one pass.
 const VIDEO_CHECKS = ['videoTrack', 'videoFormat', 'shape', 'constantFrameSize'];
 const AUDIO_CHECKS = ['audioFormat', 'audioContinuity'];
 
 const MAX_SIZE_ERROR = 0.08;
-const MAX_BITRATE_CORRECTION = 2;
+// A wrong estimate must not ruin the quality, and a still picture cannot use more bits.
+const BITRATE_CORRECTION = { min: 0.5, max: 8 };
 // Over longer videos x264 reaches its average bit rate in one pass.
 const MAX_CORRECTED_DURATION_SEC = 60;
 
@@ -25,8 +27,10 @@ function chooseVideoBitrate({ source, describedVideoBitrate, shownSizeBytes, dur
 }
 
 export function chooseEncoding(options) {
-  const { video, audio, hasMixedVideoParameters } = options.source;
-  const convertsVideo = hasMixedVideoParameters || !canCopyVideo(video);
+  const { video, videoInput, audio, hasMixedVideoParameters } = options.source;
+  // AVI stores no presentation times, so only decoding puts its B-frames in order.
+  const lacksTimestamps = findFirstPacket(video, videoInput)?.timeSec === null;
+  const convertsVideo = hasMixedVideoParameters || lacksTimestamps || !canCopyVideo(video);
   return {
     videoBitrate: convertsVideo ? chooseVideoBitrate(options) : null,
     isLetterboxed: Boolean(hasMixedVideoParameters),
@@ -53,8 +57,7 @@ export function chooseSizeCorrection({ encoding, output, sizeBytes, shownSizeByt
   if (Math.abs(sizeBytes / shownSizeBytes - 1) <= MAX_SIZE_ERROR) return null;
   const videoBytes = (output.video.bitrate * output.video.durationSec) / 8;
   const factor = (videoBytes + shownSizeBytes - sizeBytes) / videoBytes;
-  // A still picture cannot use more bits, and a wrong estimate must not ruin the quality.
-  const isAttainable = factor >= 1 / MAX_BITRATE_CORRECTION && factor <= MAX_BITRATE_CORRECTION;
+  const isAttainable = factor >= BITRATE_CORRECTION.min && factor <= BITRATE_CORRECTION.max;
   if (!isAttainable) return null;
   return { ...encoding, videoBitrate: Math.round(encoding.videoBitrate * factor) };
 }

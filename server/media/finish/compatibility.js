@@ -16,6 +16,7 @@ const AUDIO_BITRATE_PER_CHANNEL = 64_000;
 // The bit rate that x264's `veryfast` preset needs for like quality, relative to the source's.
 const BITRATE_FACTORS = { av1: 2.4, vp9: 2, hevc: 2, vp8: 1.3, h264: 1.3 };
 const BITS_PER_PIXEL = { min: 0.005, typical: 0.1, max: 0.3 };
+const MIN_VIDEO_BITRATE = 8000;
 const TYPICAL_FRAME_RATE = 30;
 const MAX_CONVERTED_FRAME_RATE = 60;
 
@@ -76,7 +77,8 @@ export function getConvertedVideoBitrate({
   const pixelsPerSec = width * height * getConvertedFrameRate({ frameRate });
   const { min, typical, max } = BITS_PER_PIXEL;
   const bitsPerPixel = bitrate ? (bitrate * (BITRATE_FACTORS[codec] ?? 1)) / pixelsPerSec : typical;
-  return Math.round(pixelsPerSec * Math.min(Math.max(bitsPerPixel, min), max));
+  const limitedBitsPerPixel = Math.min(Math.max(bitsPerPixel, min), max);
+  return Math.max(Math.round(pixelsPerSec * limitedBitsPerPixel), MIN_VIDEO_BITRATE);
 }
 
 export function getConvertedChannelCount({ channels }) {

@@ -8,6 +8,7 @@ import {
 const BT709_TAGS = ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'];
 // ITU-R BT.2408: the brightness of diffuse white in HDR video.
 const HDR_REFERENCE_WHITE_NITS = 203;
+const VARIABLE_RATE_INTERVAL_RATIO = 3;
 
 function isRgb({ pixelFormat }) {
   return /rgb|bgr|gbr|pal8/.test(pixelFormat);
@@ -26,7 +27,8 @@ function buildScaleFilters(video, isLetterboxed) {
   ];
 }
 
-function buildToneMappingFilters({ colorSpace, colorPrimaries, colorTransfer }) {
+/** The filters that convert an HDR video track to BT.709 SDR. */
+export function buildToneMappingFilters({ colorSpace, colorPrimaries, colorTransfer }) {
   const inputColor = [
     `colorspace=${colorSpace ?? 'bt2020nc'}`,
     `color_primaries=${colorPrimaries ?? 'bt2020'}`,
@@ -55,8 +57,17 @@ function buildVideoFilters(video, isLetterboxed) {
   ];
 }
 
+function hasVariableFrameRate({ video, videoInput }) {
+  const times = videoInput.probe.packets
+    .filter(({ trackIndex }) => trackIndex === video.index)
+    .flatMap(({ decodeTimeSec }) => decodeTimeSec ?? []);
+  const intervals = times.slice(1).map((time, index) => time - times[index]);
+  return Math.max(...intervals) > VARIABLE_RATE_INTERVAL_RATIO * Math.min(...intervals);
+}
+
 /** `isLetterboxed` fits frames of another shape into the first frame's size. */
-export function buildVideoConversionArguments(video, { videoBitrate, isLetterboxed }) {
+export function buildVideoConversionArguments(source, { videoBitrate, isLetterboxed }) {
+  const { video } = source;
   return [
     ...['-filter:v', buildVideoFilters(video, isLetterboxed).join(',')],
     ...['-codec:v', 'libx264', '-preset', 'veryfast'],
@@ -66,6 +77,8 @@ export function buildVideoConversionArguments(video, { videoBitrate, isLetterbox
     // ffmpeg's own guess for variable-rate video would push past what phones accept.
     ...['-fps_mode', 'vfr', '-enc_time_base:v', '1:90000'],
     ...['-x264-params', `fps=${Math.ceil(getConvertedFrameRate(video))}`],
+    // B-frames delay decode times by whole intervals, which would shorten the track's duration.
+    ...(hasVariableFrameRate(source) ? ['-bf', '0'] : []),
     ...(video.isHdr || isRgb(video) ? BT709_TAGS : []),
   ];
 }

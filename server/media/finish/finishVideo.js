@@ -39,7 +39,8 @@ async function finishCompleteDownloads(job) {
  */
 export async function finishVideo(options) {
   const outputPath = path.join(options.directory, 'video.mp4');
-  const job = { ...options, title: cleanTitle(options.title), outputPath };
+  const tags = { title: cleanTitle(options.title), createdAt: new Date() };
+  const job = { ...options, tags, outputPath };
   const sizeBytes = (await finishPartialDownloads(job)) ?? (await finishCompleteDownloads(job));
   return { filePath: outputPath, sizeBytes };
 }

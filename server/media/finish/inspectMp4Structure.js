@@ -2,6 +2,8 @@ import { findBoxes, findSampleTables, iterateFileBoxes, readFileBox } from '../t
 
 const STTS_HEADER_BYTES = 8;
 const STTS_ENTRY_BYTES = 8;
+const TKHD_DURATION_OFFSET = 20;
+const MVHD_TIMESCALE_OFFSET = 12;
 const LOCATION_BOXES = ['loci', '©xyz'];
 
 function parseFrameDurations(stts) {
@@ -10,6 +12,14 @@ function parseFrameDurations(stts) {
     runs.push({ frameCount: stts.readUInt32BE(offset), ticks: stts.readUInt32BE(offset + 4) });
   }
   return runs;
+}
+
+/** ffprobe's track duration sums decode times, which understates reordered variable-rate video. */
+function parseVideoEndSec(moov) {
+  const [mvhd] = findBoxes(moov, ['mvhd']);
+  const [tkhd] = findBoxes(moov, ['trak', 'tkhd']);
+  if (!tkhd) return 0;
+  return tkhd.readUInt32BE(TKHD_DURATION_OFFSET) / mvhd.readUInt32BE(MVHD_TIMESCALE_OFFSET);
 }
 
 /** Reads the facts that ffprobe omits from an MP4 that `writeMp4` wrote. */
@@ -21,6 +31,7 @@ export async function inspectMp4Structure({ filePath, signal }) {
   return {
     boxTypes: boxes.map(({ type }) => type).filter((type) => type !== 'free'),
     declaredSizeBytes: boxes.at(-1)?.end,
+    videoEndSec: parseVideoEndSec(moov),
     trackCount: findBoxes(moov, ['trak']).length,
     hasLocation: LOCATION_BOXES.some((type) => findBoxes(moov, ['udta', type]).length > 0),
     audioFrameDurations: audioStts ? parseFrameDurations(audioStts) : [],

@@ -6,7 +6,7 @@ import { runFfmpeg } from '../tools/runFfmpeg.js';
 import { convertFfmpegError } from './convertFfmpegError.js';
 import { buildAudioConversionArguments } from './encodingArguments.js';
 import { probeFiles } from './probeDownloads.js';
-import { buildSourceArguments, listInputs } from './sourceTimeline.js';
+import { buildSourceArguments, getAudioDelaySec, listInputs } from './sourceTimeline.js';
 
 const JOINABLE_VIDEO_CODECS = ['h264', 'hevc', 'mpeg2video'];
 // Leaves room for decode timestamps, which precede the first picture and cannot be negative.
@@ -24,17 +24,18 @@ function chooseAudioArguments(audioTracks) {
 
 /** Writes one period as MPEG-TS that starts at `offsetSec`, and resolves to the time it ends. */
 async function remuxPeriod({ period, offsetSec, audioArguments, filePath, signal }) {
+  const videoStartSec = offsetSec + Math.max(-getAudioDelaySec(period), 0);
   const args = [
-    ...buildSourceArguments(period),
+    ...buildSourceArguments(period, videoStartSec),
     ...['-codec:v', 'copy', ...audioArguments],
     // One audio frame per packet, which makes the probed duration exact.
     ...['-pes_payload_size', '0', '-mpegts_copyts', '1'],
-    ...['-output_ts_offset', offsetSec.toFixed(6), '-f', 'mpegts', filePath],
+    ...['-f', 'mpegts', filePath],
   ];
   await runFfmpeg(args, { signal }).catch((error) => {
     throw convertFfmpegError(error);
   });
-  const { video, audio } = await probeFiles([{ filePath }], signal);
+  const { video, audio } = await probeFiles([filePath], signal);
   const tracks = audio ? [video, audio] : [video];
   return Math.max(...tracks.map(({ startSec, durationSec }) => startSec + durationSec));
 }
@@ -63,12 +64,13 @@ export async function joinPeriods({ periods, directory, signal }) {
     offsetSec = endSec;
   }
 
-  const source = await probeFiles([{ filePath: joinedFile.filePath, isJoined: true }], signal);
+  const source = await probeFiles([joinedFile.filePath], signal);
   // The longest period sets the frame size; the others can be advertisements or idents.
   const { displayWidth, displayHeight } =
     videoTracks[durationsSec.indexOf(Math.max(...durationsSec))];
   return {
     ...source,
+    isJoined: true,
     video: { ...source.video, displayWidth, displayHeight },
     hasMixedVideoParameters: !haveEqualFields(videoTracks, ['parameterHash']),
   };

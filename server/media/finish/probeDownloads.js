@@ -52,28 +52,26 @@ export async function probePartialDownloads({ downloads, signal }) {
   return inputs.includes(null) ? null : selectSource(inputs);
 }
 
-/** The source in `files`, which are `{ filePath }` objects for the video and any audio stream. */
-export async function probeFiles(files, signal) {
+/** The source in complete files: the video stream's, then any audio stream's. */
+export async function probeFiles(filePaths, signal) {
   const options = { isDeepScan: true, packetIntervals: FIRST_PACKETS, signal };
-  const inputs = await pMap(files, async (file) => ({
-    ...file,
-    probe: await probeMedia({ filePath: file.filePath, ...options }),
+  const inputs = await pMap(filePaths, async (filePath) => ({
+    filePath,
+    probe: await probeMedia({ filePath, ...options }),
   }));
   return selectSource(inputs);
 }
 
 /** Waits for `downloads` to complete, and resolves to one source per period. */
 export async function probePeriods({ downloads, signal }) {
-  const results = await Promise.all(downloads.map(({ completion }) => completion));
-  const [{ periods: videoPeriods }] = results;
-  if (results.some(({ periods }) => periods.length !== videoPeriods.length)) {
+  const pathsByStream = await pMap(downloads, async (item) => (await item.completion).periodPaths);
+  const [videoPaths] = pathsByStream;
+  if (pathsByStream.some((paths) => paths.length !== videoPaths.length)) {
     throw createSourceError('damaged', 'Video and audio have different numbers of periods.');
   }
-  if (videoPeriods.length > MAX_PERIOD_COUNT) {
+  if (videoPaths.length > MAX_PERIOD_COUNT) {
     throw createSourceError('too_large', `The stream exceeds ${MAX_PERIOD_COUNT} periods.`);
   }
-  const filesByPeriod = videoPeriods.map((_, index) =>
-    results.map(({ periods }) => periods[index]),
-  );
-  return pMap(filesByPeriod, (files) => probeFiles(files, signal), { concurrency: 2 });
+  const pathsByPeriod = videoPaths.map((_, index) => pathsByStream.map((paths) => paths[index]));
+  return pMap(pathsByPeriod, (filePaths) => probeFiles(filePaths, signal), { concurrency: 2 });
 }

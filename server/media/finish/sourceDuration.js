@@ -32,13 +32,14 @@ export function estimateDurationSec({ source, manifestDurationSec, describedDura
 }
 
 /** Whether the probed `output` is shorter than any duration that the source is known to have. */
-export function isShorterThanSource({ output, source, manifestDurationSec, describedDurationSec }) {
+export function isShorterThanSource({ output, structure, source, ...listedDurations }) {
+  const { manifestDurationSec, describedDurationSec } = listedDurations;
   const { video, videoInput, audio, audioInput } = source;
   // A page's own figure can belong to another cut of the video, so it counts only as a last resort.
   const isLengthDeclared =
     manifestDurationSec || (getHeaderDurationSec(source) && !videoInput.probe.isFragmented);
   const comparisons = [
-    [output.video.durationSec, getTrackDurationSec(video, videoInput), HEADER_TOLERANCE],
+    [structure.videoEndSec, getTrackDurationSec(video, videoInput), HEADER_TOLERANCE],
     [output.audio?.durationSec, getTrackDurationSec(audio, audioInput), HEADER_TOLERANCE],
     [output.durationSec, getFileDurationSec(video, videoInput), HEADER_TOLERANCE],
     [output.durationSec, getFileDurationSec(audio, audioInput), HEADER_TOLERANCE],

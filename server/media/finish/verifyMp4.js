@@ -4,11 +4,11 @@ import { canCopyAudio, canCopyVideo } from './compatibility.js';
 import { decodeBothEnds } from './decodeBothEnds.js';
 import { inspectMp4Structure } from './inspectMp4Structure.js';
 import { isShorterThanSource } from './sourceDuration.js';
-import { getAudioDelaySec } from './sourceTimeline.js';
+import { findFirstPacket, getOutputStartTimes } from './sourceTimeline.js';
 
 const MAX_SYNC_ERROR_SEC = 0.05;
 const MAX_AUDIO_DRIFT_SEC = 0.03;
-const MAX_CREATION_AGE_MS = 24 * 60 * 60 * 1000;
+const MP4_DATE_RESOLUTION_MS = 1000;
 
 function hasSourceShape({ output: { video }, source }) {
   const { displayWidth, displayHeight } = source.video;
@@ -19,10 +19,10 @@ function hasSourceShape({ output: { video }, source }) {
 
 function hasSourceAudioDelay({ output, source }) {
   if (!output.audio) return true;
-  const errorSec = output.audio.startSec - output.video.startSec - getAudioDelaySec(source);
+  const { videoStartSec, audioStartSec } = getOutputStartTimes(source);
+  const errorSec = output.audio.startSec - output.video.startSec - (audioStartSec - videoStartSec);
   // Frames before the first keyframe are dropped, so such a picture rightly starts later.
-  const { packets } = source.videoInput.probe;
-  const firstPacket = packets.find(({ trackIndex }) => trackIndex === source.video.index);
+  const firstPacket = findFirstPacket(source.video, source.videoInput);
   return (firstPacket?.isKeyframe ? Math.abs(errorSec) : errorSec) <= MAX_SYNC_ERROR_SEC;
 }
 
@@ -53,13 +53,13 @@ const CHECKS = {
   duration: (facts) => !isShorterThanSource(facts),
   decoding: ({ frameSizes }) => frameSizes !== null,
   constantFrameSize: ({ frameSizes }) => new Set(frameSizes).size <= 1,
-  title: ({ output, title }) => (output.title ?? '') === title,
-  date: ({ output }) => Math.abs(Date.now() - output.createdAt) < MAX_CREATION_AGE_MS,
+  title: ({ output, tags }) => (output.title ?? '') === tags.title,
+  date: ({ output, tags }) => Math.abs(tags.createdAt - output.createdAt) < MP4_DATE_RESOLUTION_MS,
   location: ({ structure }) => !structure.hasLocation,
 };
 
 /**
- * Checks that the file is gallery-safe and matches its `source`, `title` and known durations.
+ * Checks that the file is gallery-safe and matches its `source`, `tags` and known durations.
  * Resolves to the names of the `failedChecks`, the file's `sizeBytes` and its probe, `output`.
  */
 export async function verifyMp4({ filePath, signal, ...expectations }) {

@@ -11,6 +11,7 @@ import { convertFfmpegError } from './convertFfmpegError.js';
 import {
   buildSourceArguments,
   FIRST_PIPE_DESCRIPTOR,
+  getOutputStartTimes,
   isBroadcastStream,
   listInputs,
 } from './sourceTimeline.js';
@@ -18,27 +19,28 @@ import {
 // Demuxer messages about lost data, after which ffmpeg still exits with code 0.
 const DATA_LOSS_MESSAGE = /partial file|ended prematurely|invalid as first byte|exceeds containing/;
 
-function buildMetadataArguments({ title, audio }) {
+function buildMetadataArguments({ tags, audio }) {
   return [
     // Drops every tag of the source, its location included.
     ...['-map_metadata', '-1', '-map_chapters', '-1'],
-    ...['-metadata', `title=${title}`, '-metadata', 'creation_time=now'],
+    ...['-metadata', `title=${tags.title}`],
+    ...['-metadata', `creation_time=${tags.createdAt.toISOString()}`],
     ...(audio?.language ? ['-metadata:s:a', `language=${audio.language}`] : []),
   ];
 }
 
-function buildArguments({ source, encoding, title, outputPath }) {
-  const { video, audio } = source;
+function buildArguments({ source, encoding, tags, outputPath }) {
+  const { audio } = source;
   return [
     // MPEG-TS packets count as corrupt wherever a segment restarts its continuity counter.
     ...(listInputs(source).some(isBroadcastStream) ? [] : ['-xerror']),
     ...['-progress', 'pipe:1'],
-    ...buildSourceArguments(source),
+    ...buildSourceArguments(source, getOutputStartTimes(source).videoStartSec),
     ...(encoding.videoBitrate
-      ? buildVideoConversionArguments(video, encoding)
+      ? buildVideoConversionArguments(source, encoding)
       : ['-codec:v', 'copy', '-tag:v', 'avc1']),
     ...(encoding.convertsAudio ? buildAudioConversionArguments(audio) : ['-codec:a', 'copy']),
-    ...buildMetadataArguments({ title, audio }),
+    ...buildMetadataArguments({ tags, audio }),
     // One second over the limit, so that verification can tell that the source exceeds it.
     ...['-t', String(MAX_VIDEO_DURATION_SEC + 1)],
     ...['-movflags', '+faststart', '-f', 'mp4', outputPath],
@@ -56,7 +58,7 @@ function readProgress(stdout, onOutputTime) {
  * Runs the one ffmpeg process that turns `source` into the MP4 at `outputPath`. Inputs that are
  * still downloading are piped in. `onOutputTime` receives the seconds written so far.
  */
-export async function writeMp4({ source, encoding, title, outputPath, signal, onOutputTime }) {
+export async function writeMp4({ source, encoding, tags, outputPath, signal, onOutputTime }) {
   const growingFiles = listInputs(source).flatMap((input) => input.growingFile ?? []);
   let pipeResults;
 
@@ -68,7 +70,7 @@ export async function writeMp4({ source, encoding, title, outputPath, signal, on
     pipeResults = Promise.allSettled(pipes);
   }
 
-  const { stderr } = await runFfmpeg(buildArguments({ source, encoding, title, outputPath }), {
+  const { stderr } = await runFfmpeg(buildArguments({ source, encoding, tags, outputPath }), {
     signal,
     inputPipeCount: growingFiles.length,
     isLowPriority: Boolean(encoding.videoBitrate),

@@ -5,7 +5,7 @@ import { estimateDurationSec } from './sourceDuration.js';
 import { verifyMp4 } from './verifyMp4.js';
 import { writeMp4 } from './writeMp4.js';
 
-const MAX_SIZE_CORRECTIONS = 2;
+const MAX_SIZE_CORRECTIONS = 3;
 
 /** Waits for the downloads, since a manifest's duration comes with their result. */
 async function getListedDurations({ downloads, plan }) {
@@ -15,13 +15,13 @@ async function getListedDurations({ downloads, plan }) {
 
 /** Writes the MP4 once, and resolves to the result of `verifyMp4` plus `encoding`. */
 async function writeAndVerify({ job, source, encoding, durationSec }) {
-  const { title, outputPath, signal, conversionLane, onProgress } = job;
+  const { tags, outputPath, signal, conversionLane, onProgress } = job;
   const onOutputTime = (seconds) => durationSec && onProgress(seconds / durationSec);
-  const write = () => writeMp4({ source, encoding, title, outputPath, signal, onOutputTime });
+  const write = () => writeMp4({ source, encoding, tags, outputPath, signal, onOutputTime });
   await (encoding.videoBitrate ? conversionLane.runConversion(write, signal) : write());
 
   const durations = await getListedDurations(job);
-  const result = await verifyMp4({ filePath: outputPath, source, title, ...durations, signal });
+  const result = await verifyMp4({ filePath: outputPath, source, tags, ...durations, signal });
   if (result.output?.durationSec > MAX_VIDEO_DURATION_SEC + 0.5) {
     throw createSourceError('too_long', `The video exceeds ${MAX_VIDEO_DURATION_SEC} seconds.`);
   }

@@ -1,11 +1,18 @@
 import { findBoxes, hasEncryptedTrack, readFileBox } from './mp4Boxes.js';
+import { readPackedAudioTimestamp } from './packedAudio.js';
 import { selectAudioTrack, selectVideoTrack } from './probedTracks.js';
+import { readFileRange } from './readFileRange.js';
 import { buildInputArguments } from './runFfmpeg.js';
 import { isInputRejection, runTool } from './runTool.js';
+import { TS_CLOCK_HZ } from './transportStream.js';
 
 // Enough to find a track whose first packet comes minutes into an MPEG-TS or FLV file.
 const DEEP_SCAN_ARGUMENTS = ['-probesize', '100M', '-analyzeduration', '300M'];
-const PACKET_ARGUMENTS = ['-show_entries', 'packet=stream_index,size,pts_time,duration_time,flags'];
+const ID3_SEARCH_BYTES = 4096;
+const PACKET_ARGUMENTS = [
+  '-show_entries',
+  'packet=stream_index,size,pts_time,dts_time,duration_time,flags',
+];
 
 async function runFfprobe({ filePath, isDeepScan, packetIntervals, signal }) {
   const args = [
@@ -24,11 +31,17 @@ async function runFfprobe({ filePath, isDeepScan, packetIntervals, signal }) {
   }
 }
 
+async function readTaggedStartSec(filePath) {
+  const timestamp = readPackedAudioTimestamp(await readFileRange(filePath, 0, ID3_SEARCH_BYTES));
+  return timestamp === null ? null : timestamp / TS_CLOCK_HZ;
+}
+
 function parsePacket(packet) {
   return {
     trackIndex: packet.stream_index,
     sizeBytes: Number(packet.size),
     timeSec: packet.pts_time ? Number(packet.pts_time) : null,
+    decodeTimeSec: packet.dts_time ? Number(packet.dts_time) : null,
     durationSec: Number(packet.duration_time ?? 0),
     isKeyframe: packet.flags.startsWith('K'),
   };
@@ -42,14 +55,16 @@ function parsePacket(packet) {
  */
 export async function probeMedia({ filePath, isDeepScan, packetIntervals, signal }) {
   const report = await runFfprobe({ filePath, isDeepScan, packetIntervals, signal });
-  if (!report) return null;
-  const { format, streams, packets = [] } = report;
+  const moov = await readFileBox(filePath, 'moov', signal);
+  // ffprobe rejects many encrypted MP4s outright.
+  if (!report && !hasEncryptedTrack(moov)) return null;
+  const { format = { format_name: 'mov' }, streams = [], packets = [] } = report ?? {};
   const [container] = format.format_name.split(',');
-  const moov = container === 'mov' ? await readFileBox(filePath, 'moov', signal) : Buffer.alloc(0);
   return {
     container,
     title: format.tags?.title ?? format.tags?.TITLE ?? null,
     startSec: Number(format.start_time ?? 0),
+    taggedStartSec: await readTaggedStartSec(filePath),
     durationSec: Number(format.duration) || null,
     createdAt: Date.parse(format.tags?.creation_time) || null,
     isFragmented: findBoxes(moov, ['mvex']).length > 0,

@@ -68,7 +68,7 @@ export async function runTool(command, args, options = {}) {
   const killTool = () => killProcess(killTarget);
   const cancelKillOnExit = killOnServerExit(killTarget);
   signal?.addEventListener('abort', killTool);
-  if (isLowPriority) setPriority(subprocess.pid, constants.priority.PRIORITY_LOW);
+  if (isLowPriority) setPriority(subprocess.pid, constants.priority.PRIORITY_BELOW_NORMAL);
 
   let stderr = '';
   subprocess.stderr.setEncoding('utf8').on('data', (text) => {
@@ -76,11 +76,12 @@ export async function runTool(command, args, options = {}) {
   });
   onSpawn?.(subprocess);
 
-  const result = await subprocess;
+  // `code` is left out: it reports a pipe that the tool closed early, which is no failure in itself.
+  const { code, ...result } = await subprocess;
   signal?.removeEventListener('abort', killTool);
   cancelKillOnExit();
 
   signal?.throwIfAborted();
-  if (result.failed) throw new ToolError(command, result, stderr);
+  if (result.exitCode !== 0 || result.isMaxBuffer) throw new ToolError(command, result, stderr);
   return { stdout: Buffer.from(result.stdout), stderr };
 }

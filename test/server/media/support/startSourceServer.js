@@ -13,13 +13,14 @@ const CONTENT_TYPES = {
   '.webm': 'video/webm',
 };
 
-/** Responds with `body`, a strong ETag and, unless `ignoresRange`, support for one byte range. */
-export function sendBody({ request, response }, body, { ignoresRange = false, headers } = {}) {
+/** Responds with `body`; by default with a strong ETag and support for one byte range. */
+export function sendBody({ request, response }, body, options = {}) {
+  const { ignoresRange = false, hasValidator = true, headers } = options;
   const bytes = Buffer.from(body);
   const commonHeaders = {
     'content-type':
       CONTENT_TYPES[path.extname(request.url.split('?')[0])] ?? 'application/octet-stream',
-    etag: `"${createHash('md5').update(bytes).digest('hex')}"`,
+    ...(hasValidator && { etag: `"${createHash('md5').update(bytes).digest('hex')}"` }),
     ...headers,
   };
   const range = ignoresRange ? null : /^bytes=(\d+)-(\d*)$/.exec(request.headers.range ?? '');
