@@ -28,6 +28,7 @@ export function createSessionStore({ storage, clock }) {
       // Every job poll repeats the quota, and a progress tick must not write to storage.
       if (!shallow(quota, get().quota)) update({ quota, lastQuotaSync: getTimestamp() });
     },
+    markQuotaSynced: () => update({ lastQuotaSync: getTimestamp() }),
     recordServerConfig: (serverConfig) => update({ serverConfig }),
     recordNetworkState: ({ isOnline, isMetered }) => update({ isOnline, isMetered }),
     recordGalleryPermission: (galleryPermission) => update({ galleryPermission }),

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { ignoreFailure } from '../ignoreFailure.js';
 import { createBackgroundWork } from '../notifications/createBackgroundWork.js';
 import { watchDownloadResults } from '../notifications/watchDownloadResults.js';
@@ -24,6 +25,7 @@ export function createDownloadQueue({ services, stores, session, networkMonitor,
     networkMonitor,
     permissions,
     thumbnailFiles,
+    galleryMutex: new Mutex(),
     stopSignal,
   });
   const downloadActions = createDownloadActions({ stores, permissions });

@@ -1,8 +1,8 @@
 import { AppError } from '@stowreel/contract';
-import { addToHistory } from './steps/addToHistory.js';
 import { fetchFile } from './steps/fetchFile.js';
 import { holdBackgroundTime } from './steps/holdBackgroundTime.js';
 import { recoverInterruptedSave, saveToGallery } from './steps/saveToGallery.js';
+import { writeHistoryEntry } from './steps/writeHistoryEntry.js';
 
 async function runSteps(task) {
   holdBackgroundTime(task);
@@ -12,7 +12,7 @@ async function runSteps(task) {
     await fetchFile(task);
     await saveToGallery(task);
   }
-  await addToHistory(task);
+  await writeHistoryEntry(task);
   task.updateDownload({ state: 'done' });
 }
 

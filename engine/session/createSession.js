@@ -63,7 +63,9 @@ export function createSession({ services, stores, networkMonitor }) {
   function refreshProfile() {
     return callApi(async (token) => {
       const profile = await services.api.getProfile({ token });
-      if (authenticator.isCurrentToken(token)) stores.session.getState().recordUser(profile.user);
+      const { recordUser, markQuotaSynced } = stores.session.getState();
+      if (authenticator.isCurrentToken(token)) recordUser(profile.user);
+      markQuotaSynced();
       return profile;
     });
   }

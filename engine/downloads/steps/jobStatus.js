@@ -19,7 +19,7 @@ async function pollJob(task) {
     return await fetchJob(task, JOB_POLL_INTERVAL_SEC);
   } catch (error) {
     if (error.code !== 'gone') throw error;
-    // A sign-in moves the job to the account while the guest's request is still held.
+    // A request sent as the guest can arrive after a sign-in has moved the job to the account.
     return fetchJob(task);
   }
 }

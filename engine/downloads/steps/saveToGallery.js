@@ -20,7 +20,9 @@ async function createGalleryAsset(task) {
 }
 
 export async function saveToGallery(task) {
-  await task.saveCheckpoint({ galleryAssetId: await createGalleryAsset(task) });
+  // One at a time: two videos with the same title must not both find their file name unused.
+  const galleryAssetId = await task.galleryMutex.runExclusive(() => createGalleryAsset(task));
+  await task.saveCheckpoint({ galleryAssetId });
 }
 
 /** The app can be killed after the gallery took the video and before its id was stored. */

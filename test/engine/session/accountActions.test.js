@@ -142,3 +142,16 @@ test('refreshServerConfig stores what the server offers', async (t) => {
   await runAccountAction(phone, 'refreshServerConfig');
   assert.deepEqual(phone.getSession().serverConfig, { providers: [], mailAvailable: true });
 });
+
+test('one 410 from a poll that raced a sign-in does not fail the download', async (t) => {
+  const phone = await startPhone(t);
+  const stopIntercepting = interceptRequests(phone, /wait=/, () => {
+    stopIntercepting();
+    return {
+      status: 410,
+      body: { error: { code: 'gone', message: 'Another user owns the job.' } },
+    };
+  });
+  await startDownloadUntil(phone, 'done');
+  assert.equal(phone.getUsageCount(), 1);
+});

@@ -44,11 +44,13 @@ async function finishAllDownloads(model) {
   }
 }
 
-async function runSequence(actions) {
+async function runSequence(actions, startsWifiOnly) {
   const clock = createVirtualClock();
   try {
     const phone = createTestPhone({ platform, backend: createBackend(clock), clock });
     const model = createModel(await completeFirstRun(phone));
+    const wifiOnly = startsWifiOnly && platform === 'android';
+    phone.stores.settings.getState().updateSettings({ wifiOnly });
     for (const action of actions) await runAction(model, action);
     await finishAllDownloads(model);
 
@@ -62,7 +64,7 @@ async function runSequence(actions) {
   }
 }
 
-await fc.assert(fc.asyncProperty(actionSequenceArbitrary, runSequence), {
+await fc.assert(fc.asyncProperty(actionSequenceArbitrary, fc.boolean(), runSequence), {
   seed,
   numRuns: sequenceCount,
   unbiased: true,

@@ -2,7 +2,7 @@ import { waitForTimeout } from '../../waiting.js';
 
 const THUMBNAIL_TIMEOUT_MS = 3000;
 
-export async function addToHistory({ stores, signal, thumbnailFiles, getDownload }) {
+export async function writeHistoryEntry({ stores, signal, thumbnailFiles, getDownload }) {
   const download = getDownload();
   // The thumbnail is normally on disk by now; this repeats an attempt that failed.
   await Promise.race([
