@@ -5,9 +5,9 @@ const UNCOMPILED_PACKAGES = [
   '@?expo',
   '@?react-native',
   '@react-navigation',
-  '@formatjs',
   '@shopify/flash-list',
   'nativewind',
+  'p-map',
   'p-timeout',
   'standard-navigation',
 ];

@@ -1,7 +1,8 @@
 import { execa } from 'execa';
 import which from 'which';
+import { PORTS } from './ports.js';
 
-const SERVER_PORT = 'tcp:4000';
+const SERVER_PORT = `tcp:${PORTS.server}`;
 
 function exitWithMessage(message) {
   console.error(message);
@@ -30,7 +31,7 @@ const [platform, ...expoArguments] = process.argv.slice(2);
 await (platform === 'ios' ? prepareIos() : prepareAndroid());
 
 const { exitCode } = await execa('expo', [`run:${platform}`, ...expoArguments], {
-  env: { EXPO_NO_TELEMETRY: '1' },
+  env: { EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' },
   preferLocal: true,
   reject: false,
   stdio: 'inherit',

@@ -1,7 +1,11 @@
 import axios, { AxiosError } from 'axios';
 import { createMemoryBackend } from '../../api/support/createMemoryBackend.js';
-import { device } from './device.js';
-import { deferWhileSuspended, runOutsideApp, sleepOutsideApp } from './suspension.js';
+import {
+  deferWhileSuspended,
+  hasNetworkAccess,
+  runOutsideApp,
+  sleepOutsideApp,
+} from './suspension.js';
 
 export const API_URL = 'https://api.test';
 export const VIDEO_BYTES = Uint8Array.from({ length: 1200 }, (_, index) => index % 251);
@@ -22,7 +26,7 @@ export function requestFromServer(request) {
 
 export const sendAxiosRequest = deferWhileSuspended(async (config) => {
   await sleepOutsideApp(LATENCY_MS);
-  if (device.networkType === 'NONE') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  if (!hasNetworkAccess()) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
   const { status, body } = await requestFromServer({
     method: config.method,
     url: axios.getUri(config),

@@ -55,7 +55,4 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-  expect(device.crashes).toEqual([]);
-});
+afterEach(() => expect(device.crashes).toEqual([]));

@@ -15,10 +15,13 @@ export function isSuspended() {
   return !isAndroid && device.appState === 'background' && !device.hasBackgroundTime;
 }
 
-/** Android stops JavaScript timers in the background, except while a headless task runs. */
-function areTimersStopped() {
-  if (!isAndroid) return isSuspended();
-  return device.appState === 'background' && !device.foregroundService?.isInForeground;
+/** Android stops the timers and the network access of a background app that runs no service. */
+function isRestricted() {
+  return isAndroid && device.appState === 'background' && !device.foregroundService?.isInForeground;
+}
+
+export function hasNetworkAccess() {
+  return device.networkType !== 'NONE' && !isRestricted();
 }
 
 export function runDeferredCallbacks() {
@@ -31,7 +34,7 @@ export function installStoppableTimers() {
   function setStoppableTimeout(callback, delayMs) {
     if (outsideAppContext.getStore()) return setFakeTimeout(callback, delayMs);
     return setFakeTimeout(() => {
-      if (areTimersStopped()) device.deferredCallbacks.push(callback);
+      if (isSuspended() || isRestricted()) device.deferredCallbacks.push(callback);
       else callback();
     }, delayMs);
   }

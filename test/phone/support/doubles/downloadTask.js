@@ -1,9 +1,14 @@
 import { createNativeError, device, isAndroid } from '../device.js';
 import { requestFromServer } from '../server.js';
-import { isSuspended, runDeferredCallbacks, sleepOutsideApp } from '../suspension.js';
+import {
+  hasNetworkAccess,
+  isSuspended,
+  runDeferredCallbacks,
+  sleepOutsideApp,
+} from '../suspension.js';
 import { toPath, writeFile } from './disk.js';
 
-const TICKS_PER_SECOND = 10;
+const TICKS_PER_SECOND = 2;
 
 function createDownloadError(reason) {
   return createNativeError('ERR_UNABLE_TO_DOWNLOAD', `Unable to download a file: ${reason}`);
@@ -36,7 +41,7 @@ class BaseDownloadTask extends globalThis.expo.SharedObject {
     while (bytesWritten < fileBytes.length) {
       await sleepOutsideApp(1000 / TICKS_PER_SECOND);
       if (this.isStopped) return;
-      if (device.networkType === 'NONE') {
+      if (!hasNetworkAccess()) {
         onOffline();
         continue;
       }
