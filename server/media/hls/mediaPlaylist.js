@@ -16,14 +16,17 @@ function convertKey(segment, playlistUrl) {
   };
 }
 
+function convertByteRange({ offset, length }) {
+  if (![offset, length].every(Number.isSafeInteger) || length <= 0) {
+    throw createSourceError('damaged', 'The playlist has a malformed byte range.');
+  }
+  // The parser leaves -1 where a first range has no offset.
+  return { offset: Math.max(offset, 0), length };
+}
+
 function convertResource({ uri, byterange }, playlistUrl) {
-  return {
-    url: resolvePlaylistUri(uri, playlistUrl),
-    // The parser leaves -1 where a first range has no offset.
-    byteRange: byterange
-      ? { offset: Math.max(byterange.offset, 0), length: byterange.length }
-      : null,
-  };
+  const byteRange = byterange ? convertByteRange(byterange) : null;
+  return { url: resolvePlaylistUri(uri, playlistUrl), byteRange };
 }
 
 /** Maps each parsed EXT-X-MAP to its init segment, which only a key tag above it encrypts. */

@@ -1,7 +1,7 @@
 import { AppError } from '@stowreel/contract';
 import { runWithScratchFile } from '../describe/inspect/scratchFile.js';
 import { runWithTimeout } from '../describe/runWithTimeout.js';
-import { encodeThumbnail } from './encodeThumbnail.js';
+import { encodeFrame, encodeImage } from './encodeThumbnail.js';
 import { writeFirstFrames, writeImage } from './thumbnailInputs.js';
 
 /** `parts` is that of `createDescriber`, with `describeVideo`. */
@@ -9,7 +9,7 @@ export function createThumbnailRenderer(parts) {
   const { network, scratchDirectory, limits, thumbnailQueue, ffmpegQueue, describeVideo } = parts;
 
   /** Resolves to null if the input cannot be fetched or decoded, so that the next one is tried. */
-  function renderInput(writeInput, signal) {
+  function renderInput({ writeInput, encodeInput, signal }) {
     return runWithScratchFile(scratchDirectory, async (filePath) => {
       try {
         await runWithTimeout({ timeoutMs: limits.inspectTimeoutMs, signal }, (inputSignal) =>
@@ -19,13 +19,14 @@ export function createThumbnailRenderer(parts) {
         if (signal.aborted || !(error instanceof AppError)) throw error;
         return null;
       }
-      return ffmpegQueue.runTask(() => encodeThumbnail({ filePath, signal }), signal);
+      return ffmpegQueue.runTask(() => encodeInput({ filePath, signal }), signal);
     });
   }
 
   async function renderImage({ thumbnailUrls, sourceUrl: pageUrl }, signal) {
     for (const url of thumbnailUrls) {
-      const jpeg = await renderInput((target) => writeImage({ ...target, url, pageUrl }), signal);
+      const writeInput = (target) => writeImage({ ...target, url, pageUrl });
+      const jpeg = await renderInput({ writeInput, encodeInput: encodeImage, signal });
       if (jpeg) return jpeg;
     }
     return null;
@@ -33,7 +34,8 @@ export function createThumbnailRenderer(parts) {
 
   function renderFrame({ options }, signal) {
     const [{ video: stream }] = options.findLast(({ available }) => available).plans;
-    return renderInput((target) => writeFirstFrames({ ...target, stream }), signal);
+    const writeInput = (target) => writeFirstFrames({ ...target, stream });
+    return renderInput({ writeInput, encodeInput: encodeFrame, signal });
   }
 
   async function renderVideo(description, signal) {

@@ -1,7 +1,5 @@
+import { isTransportStream } from '../../tools/transportStream.js';
 import { isPlaylistText } from '../../hls/parsePlaylist.js';
-
-export const TS_PACKET_BYTES = 188;
-const TS_SYNC_BYTE = 0x47;
 
 const MP4_SIGNATURE = /^(.{4}ftyp|\0.{3}(moov|mdat|free|skip|wide))/s;
 // Matroska and WebM, FLV, AVI and WAV, ASF, MPEG-PS, Ogg, MP3, FLAC.
@@ -16,10 +14,6 @@ export function isMp4(bytes) {
   return MP4_SIGNATURE.test(readSignature(bytes));
 }
 
-export function isTransportStream(bytes) {
-  return [0, 1, 2].every((packetIndex) => bytes[packetIndex * TS_PACKET_BYTES] === TS_SYNC_BYTE);
-}
-
 export function isMediaFile(bytes) {
   return (
     isMp4(bytes) || isTransportStream(bytes) || OTHER_FILE_SIGNATURE.test(readSignature(bytes))
@@ -29,4 +23,8 @@ export function isMediaFile(bytes) {
 /** False for a plain M3U list of files, which starts with the same tag. */
 export function isHlsPlaylist(bytes) {
   return isPlaylistText(bytes.toString('utf8', 0, 64)) && bytes.includes('#EXT-X-');
+}
+
+export function isMpd(bytes) {
+  return /<(\w+:)?MPD\s/.test(bytes.toString('latin1', 0, 1024));
 }

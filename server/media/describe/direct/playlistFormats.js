@@ -1,5 +1,4 @@
-import { fetchManifestText } from '../../../network/manifestText.js';
-import { parsePlaylist, resolvePlaylistUri } from '../../hls/parsePlaylist.js';
+import { resolvePlaylistUri } from '../../hls/parsePlaylist.js';
 import { declareAudioTrack, declareVideoTrack, splitCodecList } from '../declaredTracks.js';
 import { createFormat } from '../format.js';
 
@@ -46,7 +45,7 @@ function convertVariant(variant, createStream) {
 }
 
 /** Lists the formats of a parsed master or media playlist that was fetched as `stream`. */
-function listPlaylistFormats(playlist, stream) {
+export function listPlaylistFormats(playlist, stream) {
   const createStream = (uri) => ({
     ...stream,
     delivery: 'hls',
@@ -59,16 +58,4 @@ function listPlaylistFormats(playlist, stream) {
   const formats = playlist.variants.flatMap((variant) => convertVariant(variant, createStream));
   // Variants repeat the renditions of their audio group.
   return [...new Map(formats.map((format) => [format.stream.url, format])).values()];
-}
-
-/** Lists the formats of the playlist that begins with `head`, a result of `fetchFileHead`. */
-export async function readPlaylistFormats({ network, stream, head, signal }) {
-  const { url, requestHeaders, cookies } = head.response;
-  const { range, ...headers } = requestHeaders;
-  const playlistStream = { formatId: stream.formatId, headers, url, cookies };
-  const { text } =
-    head.bytes.length === head.totalBytes
-      ? { text: head.bytes.toString() }
-      : await fetchManifestText({ network, stream: playlistStream, signal });
-  return listPlaylistFormats(parsePlaylist(text), playlistStream);
 }

@@ -1,8 +1,8 @@
 import { createFormat } from '../format.js';
 import { fetchFileHead } from '../inspect/fileSample.js';
 import { deriveFileTitle } from '../titles.js';
-import { isHlsPlaylist, isMediaFile } from './detectContent.js';
-import { readPlaylistFormats } from './playlistFormats.js';
+import { isMediaFile } from './detectContent.js';
+import { readManifestFormats } from './readManifestFormats.js';
 
 async function fetchLinkHead({ network, stream, signal }) {
   try {
@@ -14,7 +14,7 @@ async function fetchLinkHead({ network, stream, signal }) {
   }
 }
 
-/** Returns the video of a link that is itself a media file or an HLS playlist, otherwise null. */
+/** Returns the video of a link that is itself a media file or a readable manifest, otherwise null. */
 export async function readDirectLink({ network, url, signal }) {
   const stream = { formatId: 'direct', delivery: 'file', url, headers: {}, cookies: [] };
   const head = await fetchLinkHead({ network, stream, signal });
@@ -23,9 +23,8 @@ export async function readDirectLink({ network, url, signal }) {
   const { url: finalUrl, cookies, headers } = head.response;
   const contentDisposition = headers['content-disposition'];
   const title = deriveFileTitle({ url: finalUrl, contentDisposition });
-  if (isHlsPlaylist(head.bytes)) {
-    return { title, formats: await readPlaylistFormats({ network, stream, head, signal }) };
-  }
+  const formats = await readManifestFormats({ network, formatId: stream.formatId, head, signal });
+  if (formats) return { title, formats };
   if (!isMediaFile(head.bytes)) return null;
   const fileStream = { ...stream, url: finalUrl, cookies };
   return { title, formats: [createFormat({ stream: fileStream, prefetchedHead: head })] };

@@ -1,6 +1,6 @@
 import { MAX_PAGE_ITEMS } from '@stowreel/contract';
 import { createSourceError } from '../../../network/sourceErrors.js';
-import { ToolError } from '../../tools/runTool.js';
+import { isInputRejection } from '../../tools/runTool.js';
 import { runYtDlp } from '../../tools/runYtDlp.js';
 import { classifyExtractorError } from './extractorErrors.js';
 
@@ -17,11 +17,10 @@ function buildArguments({ url, item }) {
 }
 
 function convertToolError(error) {
-  if (!(error instanceof ToolError)) return error;
   if (error.isOutputTooLarge) {
     return createSourceError('too_large', 'The output of yt-dlp exceeds its size limit.');
   }
-  return error.exitCode ? classifyExtractorError(error.stderr) : error;
+  return isInputRejection(error) ? classifyExtractorError(error.stderr) : error;
 }
 
 /**

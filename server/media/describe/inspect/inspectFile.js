@@ -1,6 +1,6 @@
 import { createSourceError } from '../../../network/sourceErrors.js';
-import { isHlsPlaylist, isMediaFile } from '../direct/detectContent.js';
-import { readPlaylistFormats } from '../direct/playlistFormats.js';
+import { isMediaFile } from '../direct/detectContent.js';
+import { readManifestFormats } from '../direct/readManifestFormats.js';
 import { needsProbe } from '../format.js';
 import { fetchFileHead, writeFileSample } from './fileSample.js';
 import { measureAudioTrack, measureDuration, measureMediaBytes } from './measureSample.js';
@@ -20,13 +20,14 @@ function probeFile({ stream, head, context, signal }) {
   });
 }
 
-/** Inspects a format that is one file. Returns several if the file turns out to be a playlist. */
+/** Inspects a format that is one file. Returns several if the file turns out to be a manifest. */
 export async function inspectFile({ format, context, signal }) {
   const { network } = context;
   const head =
     format.prefetchedHead ?? (await fetchFileHead({ network, stream: format.stream, signal }));
   const stream = { ...format.stream, sizeBytes: head.totalBytes };
-  if (isHlsPlaylist(head.bytes)) return readPlaylistFormats({ network, stream, head, signal });
+  const formats = await readManifestFormats({ network, formatId: stream.formatId, head, signal });
+  if (formats) return formats;
   assertUnencrypted(head.bytes);
 
   const inspectedFormat = {

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { createSourceError } from '../../../network/sourceErrors.js';
-import { isTransportStream, TS_PACKET_BYTES } from '../direct/detectContent.js';
+import { isTransportStream, TS_PACKET_BYTES } from '../../tools/transportStream.js';
 import { needsProbe } from '../format.js';
 import { measureAudioTrack, measureMediaBytes } from './measureSample.js';
 import { assertUnencrypted, probeSample } from './probeSample.js';

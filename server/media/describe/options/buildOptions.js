@@ -35,12 +35,13 @@ function isWithinSizeLimit({ videoFormat, audioFormat }) {
 
 function buildPlan(pair) {
   const { videoFormat, audioFormat } = pair;
+  const isSampledFile = videoFormat.isProbed && videoFormat.stream.delivery === 'file';
   return {
     video: videoFormat.stream,
     audio: audioFormat && audioFormat !== videoFormat ? audioFormat.stream : null,
     expectsAudio: audioFormat !== null,
-    // A file states its own duration, which is more reliable than a page's.
-    durationSec: videoFormat.stream.delivery === 'file' ? null : videoFormat.durationSec,
+    // A duration measured on a sample is too rough to verify the whole file against.
+    durationSec: isSampledFile ? null : videoFormat.durationSec,
     videoBitrate: estimateOutput(pair).videoBitrate,
   };
 }
