@@ -9,6 +9,7 @@ export function watchDownloadResults({ services, stores, translate }) {
   // A dismissal must not overtake the notice that it dismisses.
   const mutex = new Mutex();
   const runInOrder = (operation) => ignoreFailure(mutex.runExclusive(operation));
+  const dismissResult = (id) => runInOrder(() => notifications.dismissNotice(id));
 
   function postResult({ id, title: body }, title, target) {
     const channelName = translate('notifications.resultChannel');
@@ -17,7 +18,7 @@ export function watchDownloadResults({ services, stores, translate }) {
 
   function handleStateChange(download, previousState) {
     const { id, state } = download;
-    if (previousState === 'failed') runInOrder(() => notifications.dismissNotice(id));
+    if (previousState === 'failed') dismissResult(id);
     if (state === 'failed') {
       postResult(download, translate('notifications.failed'), { screen: 'downloads' });
     }
@@ -25,6 +26,11 @@ export function watchDownloadResults({ services, stores, translate }) {
       postResult(download, translate('notifications.saved'), { screen: 'video', entryId: id });
       if (lifecycle.isForeground()) runInOrder(() => haptics.signalSuccess());
     }
+  }
+
+  // The app can be killed after posting "Failed" and before storing that state.
+  for (const { id, state } of stores.downloads.getState().items) {
+    if (state !== 'failed' && state !== 'done') dismissResult(id);
   }
 
   // Zustand's `previousState` argument repeats a change when a listener updates the store.

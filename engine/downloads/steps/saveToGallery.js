@@ -19,10 +19,11 @@ async function createGalleryAsset(task) {
   return saveWithFileName(task, buildFallbackFileName(task.services.clock.now()));
 }
 
-export async function saveToGallery(task) {
+export function saveToGallery(task) {
   // One at a time: two videos with the same title must not both find their file name unused.
-  const galleryAssetId = await task.galleryMutex.runExclusive(() => createGalleryAsset(task));
-  await task.saveCheckpoint({ galleryAssetId });
+  return task.galleryMutex.runExclusive(async () => {
+    await task.saveCheckpoint({ galleryAssetId: await createGalleryAsset(task) });
+  });
 }
 
 /** The app can be killed after the gallery took the video and before its id was stored. */
@@ -34,5 +35,8 @@ export async function recoverInterruptedSave(task) {
     sizeBytes,
     since: saveAttempt.startedAtMs,
   });
+  // The other slot can have saved a video with the same name and size at the same moment.
+  const { items } = task.stores.downloads.getState();
+  if (!foundAssetId || items.some((download) => download.galleryAssetId === foundAssetId)) return;
   await task.saveCheckpoint({ galleryAssetId: foundAssetId });
 }

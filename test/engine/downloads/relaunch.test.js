@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { createTestPhone } from '../support/createTestPhone.js';
 import {
   advanceUntilState,
+  analyseVideo,
   completeFirstRun,
   createBackend,
   createFreshPhone,
@@ -89,4 +90,21 @@ test('unreadable storage stops the launch, deletes nothing, and start() can be r
   phone.device.serviceErrors.clear();
   await phone.clock.advanceUntilSettled(phone.engine.start());
   await advanceUntilState(phone, id, 'done');
+});
+
+test("an interrupted save does not adopt another download's asset of the same name", async (t) => {
+  const phone = await startPhone(t);
+  const videoInfo = await analyseVideo(phone);
+  for (const videoKey of ['first', 'second']) {
+    phone.engine.downloads.enqueueDownload({ ...videoInfo, videoKey }, 'best');
+  }
+  const countStoredSaveAttempts = () =>
+    [...phone.device.storage.values()].filter((text) => text.includes('startedAtMs')).length;
+  await phone.clock.advanceUntil(() => countStoredSaveAttempts() === 2);
+  // MediaStore keeps whole seconds, so the first asset can seem as recent as the second attempt.
+  phone.device.galleryAssets[0].savedAtMs = phone.clock.now();
+
+  await launchApp(phone);
+  await phone.clock.advanceBy(MINUTE_MS);
+  assert.equal(phone.device.galleryAssets.length, 2);
 });

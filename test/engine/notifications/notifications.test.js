@@ -149,3 +149,12 @@ test('a notice left by a killed process is removed at launch', async (t) => {
   await phone.clock.advanceBy(100);
   assert.equal(phone.device.workNotification, null);
 });
+
+test('a Failed notice of a download that continues after a kill is removed at launch', async (t) => {
+  const phone = await startPhone(t);
+  const id = await transferHalfOfVideo(phone);
+  phone.device.notices.set(id, { title: 'Failed' });
+  await launchApp(phone);
+  await phone.clock.advanceBy(100);
+  assert.deepEqual(listNotices(phone), []);
+});

@@ -47,7 +47,7 @@ function createGallery({ device, appProcess, clock }) {
       if (device.platform === 'ios') return null;
       const matchesAttempt = (asset) =>
         asset.fileName === fileName && asset.length === sizeBytes && asset.savedAtMs >= since;
-      return device.galleryAssets.find(matchesAttempt)?.id ?? null;
+      return device.galleryAssets.findLast(matchesAttempt)?.id ?? null;
     },
   });
 }

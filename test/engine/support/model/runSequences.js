@@ -68,5 +68,6 @@ await fc.assert(fc.asyncProperty(actionSequenceArbitrary, fc.boolean(), runSeque
   seed,
   numRuns: sequenceCount,
   unbiased: true,
+  includeErrorInReport: true,
 });
 parentPort.postMessage({ savedVideoCount });
