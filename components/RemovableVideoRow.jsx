@@ -7,7 +7,7 @@ import { Icon } from './Icon.jsx';
 import { VideoRow } from './VideoRow.jsx';
 
 // Swipeable arranges its actions by the system's direction, which can differ from the app's.
-const SYSTEM_DIRECTION_STYLE = { direction: I18nManager.isRTL ? 'rtl' : 'ltr' };
+const CONTAINER_STYLE = { direction: I18nManager.isRTL ? 'rtl' : 'ltr', overflow: 'visible' };
 // The button has a fixed width, which is the length of the swipe.
 const MAX_FONT_SCALE = 1.5;
 
@@ -47,7 +47,6 @@ export function RemovableVideoRow({ id, removeLabel, onRemove, onReveal, onPress
   useLayoutEffect(() => swipeableRef.current.reset(), [id]);
 
   function markRevealed() {
-    if (isRevealed) return;
     setRevealedId(id);
     onReveal(swipeableRef);
   }
@@ -67,7 +66,7 @@ export function RemovableVideoRow({ id, removeLabel, onRemove, onReveal, onPress
   return (
     <Swipeable
       ref={swipeableRef}
-      containerStyle={SYSTEM_DIRECTION_STYLE}
+      containerStyle={CONTAINER_STYLE}
       childrenContainerStyle={{ direction }}
       overshootFriction={8}
       renderLeftActions={isRightToLeft ? renderAction : undefined}

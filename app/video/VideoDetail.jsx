@@ -68,7 +68,7 @@ export function VideoDetail({ navigation, route }) {
     openTab(navigation, 'History');
   }
 
-  function renderContent() {
+  function renderBody() {
     if (entry) return <EntryContent key={entryId} entry={entry} onRemove={removeEntry} />;
     if (!isLoaded) return <HistoryLoadState />;
     return <EmptyState icon="film" title={t('video.removedTitle')} hint={t('video.removedHint')} />;
@@ -77,7 +77,7 @@ export function VideoDetail({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title={t('video.title')} onBack={() => navigation.goBack()} />
-      {renderContent()}
+      {renderBody()}
     </Screen>
   );
 }

@@ -22,9 +22,11 @@ export function AccountSheet({ navigation, route }) {
   }
 
   async function finishSignIn(message) {
-    showToast({ message });
     // While history is unreadable nothing syncs, so there is nothing to ask.
-    setForeignEntryCount(await engine.sync.countForeignEntries().catch(() => 0));
+    const entryCount = await engine.sync.countForeignEntries().catch(() => 0);
+    // A toast would cover the buttons of the question.
+    if (entryCount === 0) showToast({ message });
+    setForeignEntryCount(entryCount);
   }
 
   const accountForm = useAccountForm({

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { NoticeBox } from '../../../components/NoticeBox.jsx';
-import { PillGroup } from '../../../components/PillGroup.jsx';
+import { UnderlinedTabs } from '../../../components/UnderlinedTabs.jsx';
 import { useSession } from '../../appContext.js';
 import { ProviderButtons } from './ProviderButtons.jsx';
 import { StepForm } from './StepForm.jsx';
@@ -33,8 +33,7 @@ export function AccountSteps({ accountForm, onSignedIn }) {
   }
   return (
     <>
-      <PillGroup
-        label={t('account.title')}
+      <UnderlinedTabs
         labelsByValue={{ create: t('account.create'), signIn: t('account.signIn') }}
         selectedValue={stepName}
         onSelect={showStep}

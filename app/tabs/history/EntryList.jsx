@@ -48,7 +48,7 @@ export function EntryList({ entryQuery, isSyncing, onSync }) {
       contentContainerStyle={CONTENT_STYLE}
       ListHeaderComponent={
         <View className="flex-row flex-wrap items-center justify-between pe-2 ps-5">
-          <AppText aria-live="polite" variant="secondary" tone="soft">
+          <AppText testID="history-count" aria-live="polite" variant="secondary" tone="soft">
             {t('history.videoCount', { count: matches.length })}
           </AppText>
           <SortButton sortOrder={sortOrder} onChange={setSortOrder} />

@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/IconButton.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { useHistory } from '../../appContext.js';
+import { useAnnouncement } from '../../useAnnouncement.js';
 import { EntryList } from './EntryList.jsx';
 import { ExportButton } from './ExportButton.jsx';
 import { FilterBar } from './FilterBar.jsx';
@@ -24,8 +25,9 @@ export function HistoryTab({ navigation }) {
   const { matches, filters, updateFilters, clearFilters } = entryQuery;
   const hasEntries = entries.length > 0;
   const hasMatches = matches.length > 0;
+  useAnnouncement(hasEntries && !hasMatches && t('history.noMatchTitle'));
 
-  function renderContent() {
+  function renderBody() {
     if (hasMatches) {
       return <EntryList entryQuery={entryQuery} isSyncing={isSyncing} onSync={syncNow} />;
     }
@@ -66,7 +68,7 @@ export function HistoryTab({ navigation }) {
       </ScreenHeader>
       {hasEntries && <FilterBar entries={entries} filters={filters} onChange={updateFilters} />}
       {hasEntries && <StorageNotices />}
-      {renderContent()}
+      {renderBody()}
       {pendingRemovalId && <UndoToast key={pendingRemovalId} />}
     </Screen>
   );

@@ -26,11 +26,11 @@ export function AccountCard() {
           <Icon name={hasAccount ? 'user-check' : 'user'} tone="accent" />
         </View>
         <View className="flex-1 gap-0.5">
-          <AppText variant="strong">
-            {hasAccount ? (email ?? t('account.signedIn')) : t('account.guest')}
+          <AppText variant="heading">
+            {hasAccount ? t('account.signedIn') : t('account.guest')}
           </AppText>
           <AppText variant="secondary" tone="soft">
-            {hasAccount ? t('account.signedInNote') : t('account.guestNote')}
+            {hasAccount ? (email ?? t('account.signedInNote')) : t('account.guestNote')}
           </AppText>
         </View>
       </View>

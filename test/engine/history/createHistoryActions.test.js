@@ -4,7 +4,7 @@ import { createHistoryActions } from '../../../engine/history/createHistoryActio
 import { createHistoryStore } from '../../../store/history/createHistoryStore.js';
 import { buildEntry, buildEntryId } from '../../store/history/support/buildEntry.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { createMemoryStorage } from '../../store/history/support/createMemoryStorage.js';
+import { createMemoryStorage } from '../support/createMemoryStorage.js';
 
 const [FIRST_ID, SECOND_ID, REMOTE_ID] = [1, 2, 3].map(buildEntryId);
 

@@ -3,7 +3,7 @@ import { beforeEach, describe, it, mock } from 'node:test';
 import { createHistoryStore } from '../../../store/history/createHistoryStore.js';
 import { buildSavedRecord } from '../../../store/history/recordBuilders.js';
 import { getShardKey, SHARD_KEYS } from '../../../store/history/shardFormat.js';
-import { createMemoryStorage } from './support/createMemoryStorage.js';
+import { createMemoryStorage } from '../../engine/support/createMemoryStorage.js';
 import { buildEntry, buildEntryId } from './support/buildEntry.js';
 
 const NOW_MS = Date.parse('2026-06-01T00:00:00.000Z');
