@@ -13,6 +13,7 @@ const DEFAULT_LIMITS = {
   resolveTimeoutMs: 13_000,
   // For requests that only refine a result, such as measuring a format whose height is known.
   inspectTimeoutMs: 5000,
+  maxExtractorMemoryBytes: 768 * 1024 ** 2,
   describeQueue: { concurrency: 8 * coreCount, maxWaiting: 64 * coreCount },
   thumbnailQueue: { concurrency: 2 * coreCount, maxWaiting: 64 * coreCount },
   // A yt-dlp run takes about one CPU second, so a longer queue could not meet the timeout.

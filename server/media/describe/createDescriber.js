@@ -1,12 +1,14 @@
-import { readLink } from './readLink.js';
+import { AppError } from '@stowreel/contract';
 import { buildLinkKey, getSiteName } from './identity.js';
 import { createInspector } from './inspect/createInspector.js';
 import { buildOptions } from './options/buildOptions.js';
 import { inspectCandidates } from './options/inspectCandidates.js';
+import { readLink } from './readLink.js';
 import { runWithTimeout } from './runWithTimeout.js';
 import { cleanTitle } from './titles.js';
 
-const REFUSAL_CODES = ['unsupported_site', 'protected_content'];
+// Each attempt can take a run of yt-dlp.
+const MAX_ATTEMPTED_ITEMS = 4;
 
 async function describeCandidate({ url, candidate: { item, loadVideo }, context }) {
   const video = await loadVideo();
@@ -28,11 +30,12 @@ async function describeCandidate({ url, candidate: { item, loadVideo }, context 
 async function describeLink({ url, item, context }) {
   const { candidates, items } = await readLink({ url, item, context });
   let firstRefusal;
-  for (const candidate of candidates) {
+  for (const candidate of candidates.slice(0, MAX_ATTEMPTED_ITEMS)) {
     try {
       return { ...(await describeCandidate({ url, candidate, context })), ...(items && { items }) };
     } catch (error) {
-      if (!REFUSAL_CODES.includes(error.code)) throw error;
+      context.signal.throwIfAborted();
+      if (!(error instanceof AppError) || error.reason === 'busy') throw error;
       firstRefusal ??= error;
     }
   }

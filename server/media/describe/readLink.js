@@ -8,13 +8,18 @@ const MEDIA_EXTENSION = /\.(m3u8|mp4|m4[av]|mov|webm|mkv|flv|3gp|ts|avi|ogv|mp3)
  * of `readPage`. The extension decides only whether yt-dlp starts before the bytes have arrived.
  */
 export async function readLink({ url, item, context }) {
-  const { network, runExtractor, extractorQueue, signal } = context;
+  const { network, runExtractor, extractorQueue, limits, signal } = context;
   const extractorController = new AbortController();
   const extractorSignal = AbortSignal.any([signal, extractorController.signal]);
+  const extractorOptions = {
+    url,
+    proxyUrl: network.proxyUrl,
+    maxMemoryBytes: limits.maxExtractorMemoryBytes,
+    signal: extractorSignal,
+  };
   const extract = (entryItem) =>
     extractorQueue.runTask(
-      () =>
-        runExtractor({ url, item: entryItem, proxyUrl: network.proxyUrl, signal: extractorSignal }),
+      () => runExtractor({ ...extractorOptions, item: entryItem }),
       extractorSignal,
     );
 

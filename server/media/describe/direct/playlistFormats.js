@@ -11,8 +11,7 @@ export function rankRendition({ name = '', characteristics = '', isDefault }, in
 }
 
 function convertVariant(variant, createStream) {
-  const { videoCodec, audioCodec, isAudioOnly, isDecodable } = splitCodecList(variant.codecs);
-  if (!isDecodable) return [];
+  const { videoCodec, audioCodec, isAudioOnly } = splitCodecList(variant.codecs);
 
   const renditions = variant.audio.map((rendition, index) => ({
     uri: rendition.uri,
@@ -41,7 +40,7 @@ function convertVariant(variant, createStream) {
     bitrate: variant.averageBandwidth || variant.bandwidth || null,
     languagePreference: muxedRendition?.languagePreference ?? 0,
   });
-  return [variantFormat, ...audioFormats];
+  return { variantFormat, audioFormats };
 }
 
 /** Lists the formats of a parsed master or media playlist that was fetched as `stream`. */
@@ -55,7 +54,13 @@ export function listPlaylistFormats(playlist, stream) {
   if (!playlist.isMasterPlaylist) {
     return [createFormat({ stream: createStream(stream.url), prefetchedPlaylist: playlist })];
   }
-  const formats = playlist.variants.flatMap((variant) => convertVariant(variant, createStream));
-  // Variants repeat the renditions of their audio group.
+  const conversions = playlist.variants
+    .filter(({ codecs }) => splitCodecList(codecs).isDecodable)
+    .map((variant) => convertVariant(variant, createStream));
+  const formats = [
+    ...conversions.map(({ variantFormat }) => variantFormat),
+    ...conversions.flatMap(({ audioFormats }) => audioFormats),
+  ];
+  // A rendition recurs for each variant of its group, and can be a variant too. The last entry wins.
   return [...new Map(formats.map((format) => [format.stream.url, format])).values()];
 }

@@ -5,6 +5,10 @@ import { convertExtractorVideo, listThumbnailUrls } from './extractorVideo.js';
 
 const REFERENCE_TYPES = ['url', 'url_transparent'];
 
+function isAudioOnly(entry) {
+  return (entry.formats ?? [entry]).every(({ vcodec }) => vcodec === 'none');
+}
+
 function findFirstVideo(info) {
   return info?.entries ? findFirstVideo(info.entries[0]) : info;
 }
@@ -54,8 +58,8 @@ export async function readPage({ item: requestedItem, extract }) {
   const entries = reply.entries
     .slice(0, MAX_PAGE_ITEMS)
     .map((entry, index) => ({ entry, item: index + 1 }))
-    .filter(({ entry }) => entry);
-  if (entries.length === 0) throw createSourceError('no_video', 'The page has no entries.');
+    .filter(({ entry }) => entry && !isAudioOnly(entry));
+  if (entries.length === 0) throw createSourceError('no_video', 'The page has no video entries.');
 
   const hasSeveral = entries.length > 1;
   const candidates = entries.map(({ entry, item }) => ({

@@ -1,8 +1,11 @@
 import { MAX_PAGE_ITEMS } from '@stowreel/contract';
+import readProcessUsage from 'pidusage';
 import { createSourceError } from '../../../network/sourceErrors.js';
 import { isInputRejection } from '../../tools/runTool.js';
 import { runYtDlp } from '../../tools/runYtDlp.js';
 import { classifyExtractorError } from './extractorErrors.js';
+
+const MEMORY_POLL_INTERVAL_MS = 250;
 
 function buildArguments({ url, item }) {
   return [
@@ -16,6 +19,20 @@ function buildArguments({ url, item }) {
   ];
 }
 
+/** yt-dlp reads a page of any size into memory, and has no option to limit that. */
+function watchMemory({ subprocess, maxMemoryBytes, controller }) {
+  const timer = setInterval(async () => {
+    const options = { maxage: 2 * MEMORY_POLL_INTERVAL_MS };
+    // Fails when the process has just exited.
+    const usage = await readProcessUsage(subprocess.pid, options).catch(() => null);
+    if (usage?.memory > maxMemoryBytes) {
+      const message = `yt-dlp exceeded ${maxMemoryBytes} bytes of memory.`;
+      controller.abort(createSourceError('too_large', message));
+    }
+  }, MEMORY_POLL_INTERVAL_MS);
+  subprocess.once('exit', () => clearInterval(timer));
+}
+
 function convertToolError(error) {
   if (error.isOutputTooLarge) {
     return createSourceError('too_large', 'The output of yt-dlp exceeds its size limit.');
@@ -27,12 +44,15 @@ function convertToolError(error) {
  * Returns yt-dlp's reply for `url`. For a page of several videos that is the entry `item` in full,
  * or without `item` a list of the first entries, which may be only references.
  */
-export async function runExtractor({ url, item, proxyUrl, signal }) {
-  const { stdout } = await runYtDlp(buildArguments({ url, item }), { proxyUrl, signal }).catch(
-    (error) => {
-      throw convertToolError(error);
-    },
-  );
+export async function runExtractor({ url, item, proxyUrl, maxMemoryBytes, signal }) {
+  const controller = new AbortController();
+  const { stdout } = await runYtDlp(buildArguments({ url, item }), {
+    proxyUrl,
+    signal: AbortSignal.any([signal, controller.signal]),
+    onSpawn: (subprocess) => watchMemory({ subprocess, maxMemoryBytes, controller }),
+  }).catch((error) => {
+    throw convertToolError(error);
+  });
   try {
     return JSON.parse(stdout);
   } catch {

@@ -18,7 +18,7 @@ function sum(numbers) {
  * Takes one segment from each of `count` equal intervals. The position within the interval varies,
  * so that a bit rate that rises and falls periodically does not bias the result.
  */
-export function selectEvenly(segments, count) {
+function selectEvenly(segments, count) {
   if (segments.length <= count) return segments;
   return Array.from({ length: count }, (_, index) => {
     const position = (index + ((index * GOLDEN_RATIO) % 1)) / count;

@@ -11,7 +11,7 @@ import { BILINGUAL_MASTER, DRM_MASTER } from './support/playlists.js';
 import { neverRespond, redirectTo, renderVideoPage, respondWith } from './support/routes.js';
 import { listHeights, startTestMedia } from './support/startTestMedia.js';
 
-const { source, media, describeSite } = await startTestMedia();
+const { source, media, createTestMedia, describeSite } = await startTestMedia();
 const directory = await generateLadder();
 const clipPath = await generateSmallClip();
 const clipUrl = source.mountFile(clipPath).url;
@@ -137,6 +137,14 @@ test('describes the requested item under its own video key', async () => {
 test('refuses an item past the end of the playlist', async () => {
   const url = mountFeed([clipUrl]);
   await assert.rejects(media.describeVideo({ url, item: 3 }), { reason: 'not_found' });
+});
+
+test('stops yt-dlp when it exceeds maxExtractorMemoryBytes', async () => {
+  const { describeVideo } = await createTestMedia({
+    limits: { maxExtractorMemoryBytes: 1024 ** 2 },
+  });
+  const url = `${source.mount({ routes: { '*': neverRespond } }).baseUrl}/page.html`;
+  await assert.rejects(describeVideo({ url }), { reason: 'too_large' });
 });
 
 test('an abort stops yt-dlp', async () => {

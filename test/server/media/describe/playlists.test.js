@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { generateMedia, H264 } from '../support/generateClip.js';
+import { buildPictureInput, generateMedia, H264 } from '../support/generateClip.js';
 import { sendBody } from '../support/startSourceServer.js';
 import { AAC, generateLadder, HLS, INPUTS } from './support/clips.js';
 import { BILINGUAL_MASTER, DRM_MASTER } from './support/playlists.js';
@@ -44,6 +44,22 @@ test('prefers a rendition marked as original to the default', async () => {
   );
   const { options } = await describeLadder({ 'master.m3u8': master });
   assert.match(options[0].plans[0].audio.url, /media_3\.m3u8$/);
+});
+
+test('keeps an audio rendition that is also listed as a variant', async () => {
+  const variant =
+    '#EXT-X-STREAM-INF:BANDWIDTH=50000,CODECS="mp4a.40.2",AUDIO="audio"\nmedia_2.m3u8';
+  const { options } = await describeLadder({ 'master.m3u8': BILINGUAL_MASTER + variant });
+  assert.match(options[0].plans[0].audio.url, /media_2\.m3u8$/);
+});
+
+test('expects a copy of H.264 whose first frame is larger than the sample', async () => {
+  const input = buildPictureInput({ size: '1280x720', rate: 2, durationSec: 1 });
+  const directory = await generateMedia(
+    `${input} -vf noise=alls=100 ${H264} -qp 10 ${HLS} -hls_segment_type fmp4 clip.m3u8`,
+  );
+  const { options } = await describeSite('clip.m3u8', { directory });
+  assert.deepEqual([options[0].height, options[0].needsConversion], [720, false]);
 });
 
 test('probes variants that declare no resolution or codecs', async () => {

@@ -48,6 +48,15 @@ test('a playlist of one video is that video', async () => {
   assert.deepEqual({ item, items, title }, { item: null, items: undefined, title: 'Only' });
 });
 
+test('leaves audio entries out of the items and keeps the numbering', async () => {
+  const entries = [{ url: clipUrl, vcodec: 'none' }, { url: clipUrl }, { url: clipUrl }];
+  const { items } = await describeReply({ entries });
+  assert.deepEqual(
+    items.map(({ item }) => item),
+    [2, 3],
+  );
+});
+
 test('sends no request for a format that is fully declared', async () => {
   const { baseUrl, requests } = source.mount({});
   await describeReply({ duration: 10, ...DECLARED_FORMAT, filesize: 5000, url: `${baseUrl}/v` });
