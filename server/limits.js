@@ -26,6 +26,6 @@ export const DEFAULT_LIMITS = {
   leaseDurationMs: 20 * SECOND_MS,
   heartbeatIntervalMs: SECOND_MS / 2,
   recoveryIntervalMs: 5 * SECOND_MS,
-  maxJobAttempts: 5,
+  maxJobAttempts: 8,
   sweepIntervalMs: MINUTE_MS,
 };

@@ -11,7 +11,7 @@ import { createS3Client } from '../../../server/storage/s3Client.js';
 import { createS3Store } from '../../../server/storage/s3Store.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { startTcpProxy } from '../support/startTcpProxy.js';
-import { listObjectKeys } from '../support/storedData.js';
+import { listObjectKeys, removeAllEntries } from '../support/storedData.js';
 import { S3_TEST_OPTIONS, createTestBucket } from '../support/testBucket.js';
 
 const MIB = 1024 ** 2;
@@ -26,12 +26,6 @@ async function putBytes(objectStore, bytes, { key = randomUUID(), signal } = {})
   await fs.writeFile(filePath, bytes);
   await objectStore.putFile({ key, filePath, signal });
   return key;
-}
-
-async function removeAllEntries(objectStore) {
-  for await (const entries of objectStore.listEntries()) {
-    await Promise.all(entries.map((entry) => entry.remove()));
-  }
 }
 
 function defineStoreTests(getStore) {

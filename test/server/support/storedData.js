@@ -10,6 +10,12 @@ export async function listObjectKeys({ objectStore }) {
   return keys;
 }
 
+export async function removeAllEntries(objectStore) {
+  for await (const entries of objectStore.listEntries()) {
+    await Promise.all(entries.map((entry) => entry.remove()));
+  }
+}
+
 export async function listScratchNames({ settings }) {
   const { jobScratch, probeScratch } = getStorageDirectories(settings);
   const entries = await Promise.all([jobScratch, probeScratch].map(listDirectory));

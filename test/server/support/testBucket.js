@@ -1,12 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { createS3Client } from '../../../server/storage/s3Client.js';
 import { createS3Store } from '../../../server/storage/s3Store.js';
+import { removeAllEntries } from './storedData.js';
 
-const {
-  TEST_S3_ENDPOINT: s3Endpoint,
-  TEST_S3_ACCESS_KEY_ID: s3AccessKeyId = 'stowreel-test',
-  TEST_S3_SECRET_ACCESS_KEY: s3SecretAccessKey = 'stowreel-test-secret',
-} = process.env;
+const s3Endpoint = process.env.TEST_S3_ENDPOINT;
+const s3AccessKeyId = process.env.TEST_S3_ACCESS_KEY_ID ?? 'stowreel-test';
+const s3SecretAccessKey = process.env.TEST_S3_SECRET_ACCESS_KEY ?? 'stowreel-test-secret';
 
 /** Options for a test or suite that needs an S3 server. */
 export const S3_TEST_OPTIONS = { skip: !s3Endpoint && 'TEST_S3_ENDPOINT is not set' };
@@ -32,9 +31,7 @@ export async function createTestBucket() {
       S3_SECRET_ACCESS_KEY: s3SecretAccessKey,
     },
     async remove() {
-      for await (const entries of createS3Store(settings).listEntries()) {
-        await Promise.all(entries.map((entry) => entry.remove()));
-      }
+      await removeAllEntries(createS3Store(settings));
       await client.sendRequest({ method: 'DELETE' });
     },
   };

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { acquireLease } from '../../../server/worker/leases.js';
-import { waitUntil } from '../../support/waitUntil.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { createReadyJob, startStubJob } from '../support/stubJobs.js';
 import { createStubMedia } from '../support/stubMedia.js';
