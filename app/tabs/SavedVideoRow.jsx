@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { VideoRow } from '../../components/VideoRow.jsx';
-import { useFormatters, useServices } from '../appContext.js';
+import { useEngine, useFormatters } from '../appContext.js';
 
 /** A short form of a history entry, which opens its Video detail. */
 export function SavedVideoRow({ entry }) {
   const navigation = useNavigation();
-  const { thumbnails } = useServices();
+  const engine = useEngine();
   const { formatDay, formatDetails, formatQuality, formatSize, formatVideoDuration } =
     useFormatters();
   return (
     <VideoRow
       title={entry.title}
-      thumbnailUri={thumbnails.getThumbnailUri(entry.id)}
+      thumbnailUri={engine.history.getThumbnailUri(entry)}
       qualityLabel={formatQuality(entry)}
       durationLabel={formatVideoDuration(entry.durationSec)}
       details={[formatDetails([formatSize(entry.sizeBytes), formatDay(entry.savedAt)])]}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
-import { Panel } from '../../../components/Panel.jsx';
+import { DividedPanel } from '../../../components/DividedPanel.jsx';
 import { SheetFrame } from '../../../components/SheetFrame.jsx';
 import { Thumbnail } from '../../../components/Thumbnail.jsx';
 import { TitleText } from '../../../components/TitleText.jsx';
@@ -48,17 +48,16 @@ export function OptionsSheet({ navigation, route }) {
       </View>
       <RequestNotice request={request} />
       {savedEntry && <AlreadySavedNotice entry={savedEntry} />}
-      <Panel className="px-4">
-        {videoInfo.options.map((option, index) => (
+      <DividedPanel>
+        {videoInfo.options.map((option) => (
           <QualityRow
             key={option.quality}
             option={option}
             blocker={blocker}
-            hasDivider={index > 0}
             onPress={() => selectQuality(option.quality)}
           />
         ))}
-      </Panel>
+      </DividedPanel>
     </SheetFrame>
   );
 }

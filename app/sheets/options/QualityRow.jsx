@@ -27,7 +27,7 @@ function useOptionText(option, blocker) {
   };
 }
 
-export function QualityRow({ option, blocker, hasDivider, onPress }) {
+export function QualityRow({ option, blocker, onPress }) {
   const { t } = useTranslation();
   const { formatDetails } = useFormatters();
   const { name, size, note } = useOptionText(option, blocker);
@@ -38,10 +38,7 @@ export function QualityRow({ option, blocker, hasDivider, onPress }) {
       role="button"
       aria-label={t('options.download', { details: formatDetails([name, size, note]) })}
       disabled={!isEnabled}
-      className={clsx(
-        'min-h-[60px] flex-row items-center gap-3 py-2.5 active:opacity-60',
-        hasDivider && 'border-t border-divider',
-      )}
+      className="min-h-[60px] flex-row items-center gap-3 py-2.5 active:opacity-60"
       onPress={onPress}
     >
       <View className="flex-1">

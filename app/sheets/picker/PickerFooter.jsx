@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
-import { Pill } from '../../../components/Pill.jsx';
+import { PillGroup } from '../../../components/PillGroup.jsx';
 import { useEngine, useFormatters, useSettings } from '../../appContext.js';
 import { useAnnouncement } from '../../useAnnouncement.js';
 import { SeeSizesButton } from './SeeSizesButton.jsx';
@@ -20,6 +20,9 @@ export function PickerFooter({ videoInfo, selectedItems, request }) {
   const [quality, setQuality] = useState(
     defaultQuality === 'ask' ? INITIAL_QUALITY : defaultQuality,
   );
+  const qualityLabels = Object.fromEntries(
+    QUALITIES.map((value) => [value, formatQuality({ quality: value })]),
+  );
 
   const { quota, blocker, isSubmitting, submitRequest } = request;
   const count = selectedItems.length;
@@ -30,21 +33,12 @@ export function PickerFooter({ videoInfo, selectedItems, request }) {
 
   return (
     <>
-      <View
-        role="radiogroup"
-        aria-label={t('options.picker.quality')}
-        className="flex-row flex-wrap gap-2"
-      >
-        {QUALITIES.map((choice) => (
-          <Pill
-            key={choice}
-            label={formatQuality({ quality: choice })}
-            isSelected={choice === quality}
-            className="grow"
-            onPress={() => setQuality(choice)}
-          />
-        ))}
-      </View>
+      <PillGroup
+        label={t('options.picker.quality')}
+        labelsByValue={qualityLabels}
+        selectedValue={quality}
+        onSelect={setQuality}
+      />
       <View className="flex-row flex-wrap gap-2">
         {count === 1 && <SeeSizesButton sourceUrl={videoInfo.sourceUrl} item={selectedItems[0]} />}
         <Button

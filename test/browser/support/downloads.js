@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+const SLOW_BYTES_PER_SECOND = 50_000;
+const UNLIMITED_THROUGHPUT = -1;
+
 async function callApi(phone, { server }, method, path, body) {
   const { token } = await phone.readCredentials();
   const reply = await server.sendRequest(method, path, { token, body });
@@ -35,4 +38,23 @@ export async function startHeldDownload(phone, site) {
   const row = phone.getDownloadRow(video.title);
   await expect(row).toBeVisible();
   return { row, video };
+}
+
+/** Starts a download and resolves in mid-transfer, on a link too slow for it to finish. */
+export async function startSlowTransfer(phone, site) {
+  const devTools = await phone.page.context().newCDPSession(phone.page);
+  const limitBandwidth = (downloadThroughput) =>
+    devTools.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      uploadThroughput: UNLIMITED_THROUGHPUT,
+      downloadThroughput,
+    });
+
+  const { row, video } = await startHeldDownload(phone, site);
+  await devTools.send('Network.enable');
+  await limitBandwidth(SLOW_BYTES_PER_SECOND);
+  video.open();
+  await expect(row).toContainText(/Downloading[1-9]\d?%/);
+  return { row, restoreBandwidth: () => limitBandwidth(UNLIMITED_THROUGHPUT) };
 }

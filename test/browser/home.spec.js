@@ -1,0 +1,81 @@
+import { startTestServer } from '../server/support/startTestServer.js';
+import { createAccount } from './support/accountSteps.js';
+import { readRemainingQuota, spendQuota } from './support/downloads.js';
+import { expect, test } from './support/fixtures.js';
+
+test('Paste keeps only the link of the copied text', async ({ phone, page, site }) => {
+  const copiedText = `Look at this!\n(${site.links.ladder}).`;
+  await page.evaluate((text) => navigator.clipboard.writeText(text), copiedText);
+
+  await page.getByRole('button', { name: 'Paste' }).click();
+
+  await expect(phone.linkField).toHaveValue(site.links.ladder);
+});
+
+test('a bad link has its own message and costs no quota', async ({ phone, page, backend }) => {
+  await phone.analyseLink('my holiday video');
+
+  await expect(page.getByRole('alert')).toContainText("isn't a valid video link");
+  await expect(phone.announcer).toContainText("isn't a valid video link");
+  expect(await readRemainingQuota(phone, backend)).toBe(10);
+});
+
+test('an unsupported page has its own message and costs no quota', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  await phone.analyseLink(backend.site.links.noVideo);
+
+  await expect(page.getByRole('alert')).toContainText("isn't supported");
+  expect(await readRemainingQuota(phone, backend)).toBe(10);
+});
+
+test('a stopped server has its own message and costs no quota', async ({ launchPhone, site }) => {
+  const server = await startTestServer();
+  const phone = await launchPhone({ apiUrl: server.url });
+  await phone.readCredentials();
+  await server.close();
+
+  await phone.analyseLink(site.links.ladder);
+
+  await expect(phone.page.getByRole('alert')).toContainText("Stowreel's server isn't answering");
+  await expect(phone.page.getByText('10 of 10 left today')).toBeVisible();
+});
+
+test('the reset time is shown in the time zone of the phone', async ({ launchPhone }) => {
+  const { page } = await launchPhone({ timezoneId: 'Asia/Kolkata' });
+
+  await expect(page.getByText(/Resets at 5:30\sAM/)).toBeVisible();
+});
+
+test('the cached quota rolls over while Home stays open offline', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  await spendQuota(phone, backend, 3);
+  await page.clock.install();
+  await page.reload();
+  await expect(page.getByText('7 of 10 left today')).toBeVisible();
+  await phone.setOffline(true);
+
+  await page.clock.fastForward('24:00:00');
+
+  await expect(page.getByText('10 of 10 left today')).toBeVisible();
+});
+
+test('an account whose session ends is told that it is a guest again', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  await createAccount(phone);
+  const { user } = await phone.readCredentials();
+  const { database } = backend.server.context;
+  await database.deleteFrom('sessions').where('userId', '=', user.id).execute();
+
+  await page.reload();
+
+  await expect(page.getByRole('status')).toContainText("You're using Stowreel as a guest");
+});
