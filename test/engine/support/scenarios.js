@@ -72,7 +72,7 @@ export function interceptRequests({ backend }, pattern, getReply) {
   const { handleRequest } = backend;
   backend.handleRequest = async (request) => {
     const sendToBackend = () => handleRequest(request);
-    return pattern.test(request.url) ? getReply(sendToBackend) : sendToBackend();
+    return pattern.test(request.url) ? getReply(sendToBackend, request) : sendToBackend();
   };
   return function stopIntercepting() {
     backend.handleRequest = handleRequest;
