@@ -67,7 +67,7 @@ export function retryUntilSaved(phone, id) {
   return advanceUntilState(phone, id, 'done');
 }
 
-/** Answers requests whose URL matches `pattern` with `getReply(sendToBackend)`. */
+/** Answers requests whose URL matches `pattern` with `getReply(sendToBackend, request)`. */
 export function interceptRequests({ backend }, pattern, getReply) {
   const { handleRequest } = backend;
   backend.handleRequest = async (request) => {
