@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import configPlugins from 'expo/config-plugins.js';
 import { BLOCKED_PERMISSIONS } from './blockedPermissions.js';
 
@@ -5,6 +7,7 @@ const {
   AndroidConfig,
   withAndroidManifest,
   withEntitlementsPlist,
+  withFinalizedMod,
   withGradleProperties,
   withPlugins,
 } = configPlugins;
@@ -15,6 +18,8 @@ const SERVICE_PERMISSIONS = ['FOREGROUND_SERVICE_DATA_SYNC', 'WAKE_LOCK'];
 const ANDROID_10_API_LEVEL = '29';
 // The default is 6 MB, and 10,000 history entries need more than that.
 const ASYNC_STORAGE_SIZE_MB = '256';
+const SHARE_EXTENSION_PLIST = 'expo-sharing-extension/Info.plist';
+const DISPLAY_NAME_VALUE = /(?<=<key>CFBundleDisplayName<\/key>\s*<string>)[^<]+/;
 
 function withDataSyncService(config) {
   return withAndroidManifest(config, (modConfig) => {
@@ -64,6 +69,17 @@ function withoutPushEntitlement(config) {
   });
 }
 
+/** expo-sharing would otherwise show the extension to users under its target's name. */
+function withShareExtensionName(config) {
+  function setDisplayName(modConfig) {
+    const plistPath = path.join(modConfig.modRequest.platformProjectRoot, SHARE_EXTENSION_PLIST);
+    const plistText = readFileSync(plistPath, 'utf8');
+    writeFileSync(plistPath, plistText.replace(DISPLAY_NAME_VALUE, config.name));
+    return modConfig;
+  }
+  return withFinalizedMod(config, ['ios', setDisplayName]);
+}
+
 /** List this plugin first: mods run in reverse order, and these undo what other plugins add. */
 export default function withStowreel(config) {
   return withPlugins(config, [
@@ -74,5 +90,6 @@ export default function withStowreel(config) {
     withoutFirebaseAutoInit,
     withAsyncStorageSize,
     withoutPushEntitlement,
+    withShareExtensionName,
   ]);
 }

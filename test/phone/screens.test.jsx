@@ -30,6 +30,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+const TAB_ROLE = isAndroid ? 'tab' : 'button';
 const VIDEO_LINK = 'https://videos.test/watch?title=Clip';
 const SHARED_TEXT = { shareType: 'text', value: `Watch this: ${VIDEO_LINK}` };
 
@@ -68,7 +69,7 @@ async function openSavedVideo() {
 }
 
 async function chooseDefaultQuality() {
-  await tapControl('tab', 'Settings');
+  await tapControl(TAB_ROLE, 'Settings');
   await tapControl('radio', '720p');
 }
 
@@ -126,6 +127,6 @@ test('Share in Video detail hands the saved file to another app', async () => {
 
 test('Settings offers "Wi-Fi only" on Android alone', async () => {
   await openHome();
-  await tapControl('tab', 'Settings');
+  await tapControl(TAB_ROLE, 'Settings');
   expect(screen.queryAllByText('Wi-Fi only')).toHaveLength(isAndroid ? 1 : 0);
 });

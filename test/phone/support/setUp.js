@@ -45,6 +45,19 @@ axios.defaults.adapter = sendAxiosRequest;
 // React Native's AbortSignal has neither `reason` nor `throwIfAborted`.
 Object.assign(global, { AbortController, AbortSignal: installAbortSignalPatch(AbortSignal) });
 
+// Node has these built-ins, and Hermes does not.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  delete Intl[name];
+}
+delete Array.prototype.toSorted;
+
 resetDevice();
 
 beforeEach(async () => {
