@@ -5,7 +5,7 @@ import { createSourceError } from '../network/sourceErrors.js';
 import { isTimeoutError } from './fetch/watchThroughput.js';
 import { createConversionLane } from './finish/createConversionLane.js';
 import { MissingAudioError } from './finish/finishVideo.js';
-import { producePlan } from './finish/producePlan.js';
+import { producePlan } from './producePlan.js';
 
 const DEFAULT_LIMITS = {
   maxReceivedBytes: MAX_VIDEO_BYTES,

@@ -1,26 +1,21 @@
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import PQueue from 'p-queue';
 import pRetry from 'p-retry';
 import { discardBody } from '../../network/responseBody.js';
 import { createSourceError, createStatusError } from '../../network/sourceErrors.js';
 import { buildRangeHeader } from './byteRanges.js';
+import { createConnectionQueue, isThrottleError } from './createConnectionQueue.js';
 import { saveResponse } from './saveResponse.js';
 import { isTimeoutError } from './watchThroughput.js';
-
-export const MAX_CONNECTIONS = 16;
-/** Options for `pMapIterable`: how far downloads may run ahead of the piece that is needed next. */
-export const PIECE_WINDOW = { concurrency: MAX_CONNECTIONS, backpressure: 4 * MAX_CONNECTIONS };
 
 // Enough for throttled requests to halve the connection count down to one.
 const MAX_RETRIES = 5;
 const MAX_RETRY_AFTER_SEC = 60;
-const THROTTLE_STATUSES = [429, 503];
 const RETRIED_REASONS = ['damaged', 'source_unreachable'];
 
 function shouldRetryPiece({ error, attemptNumber }) {
   if (isTimeoutError(error) || error.reason === 'not_found') return attemptNumber === 1;
-  return RETRIED_REASONS.includes(error.reason) || error.sourceStatus === 429;
+  return RETRIED_REASONS.includes(error.reason) || isThrottleError(error);
 }
 
 function createResponseError({ statusCode, headers }) {
@@ -32,7 +27,7 @@ function createResponseError({ statusCode, headers }) {
 
 /** The connections, byte limit and scratch directory that the streams of one plan share. */
 export function createFetchSession({ network, limits, directory, signal }) {
-  const connections = new PQueue({ concurrency: MAX_CONNECTIONS });
+  const connections = createConnectionQueue();
   let receivedBytes = 0;
   let fileCount = 0;
 
@@ -53,13 +48,8 @@ export function createFetchSession({ network, limits, directory, signal }) {
   }
 
   async function requestPiece({ resource, byteRange, handleResponse }, filePath) {
-    const connectionLimit = connections.concurrency;
     const headers = { ...resource.headers, ...buildRangeHeader(byteRange) };
     const response = await network.request({ ...resource, headers, signal });
-    if (THROTTLE_STATUSES.includes(response.statusCode)) {
-      // Relative to the limit when the request started, so that one burst halves it only once.
-      connections.concurrency = Math.min(connections.concurrency, Math.ceil(connectionLimit / 2));
-    }
     try {
       if (response.statusCode >= 300) throw createResponseError(response);
       const stages = handleResponse(response);
@@ -76,8 +66,10 @@ export function createFetchSession({ network, limits, directory, signal }) {
       minTimeout: limits.retryDelayMs,
       randomize: true,
       shouldRetry: shouldRetryPiece,
-      onFailedAttempt: ({ error, retriesLeft }) =>
-        retriesLeft > 0 && sleep((error.sourceRetryAfterSec ?? 0) * 1000, null, { signal }),
+      async onFailedAttempt({ error, retriesLeft }) {
+        if (retriesLeft === 0 || !isThrottleError(error) || !error.sourceRetryAfterSec) return;
+        await sleep(error.sourceRetryAfterSec * 1000, null, { signal });
+      },
       signal,
     });
   }
@@ -87,12 +79,12 @@ export function createFetchSession({ network, limits, directory, signal }) {
    * retries. Resolves to `{ filePath }` plus the result of `inspectFile(filePath)`.
    *
    * `handleResponse(response)` validates the headers and returns pipeline stages for the body.
-   * `position` (0 to 1) is where the piece plays; earlier pieces get a connection first.
+   * `position` (0 to 1) is where the piece plays.
    */
   function fetchPiece({ position, inspectFile, ...request }) {
     const filePath = createFilePath();
     return retryRequest(async () => {
-      await connections.add(() => requestPiece(request, filePath), { priority: -position });
+      await connections.runRequest(() => requestPiece(request, filePath), position);
       return { filePath, ...(await inspectFile?.(filePath)) };
     });
   }
@@ -106,6 +98,6 @@ export function createFetchSession({ network, limits, directory, signal }) {
     assertWithinByteLimit,
     retryRequest,
     fetchPiece,
-    waitUntilIdle: () => connections.onIdle(),
+    waitUntilIdle: connections.waitUntilIdle,
   };
 }

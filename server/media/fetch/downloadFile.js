@@ -4,7 +4,7 @@ import { AbortError as StopRetryingError } from 'p-retry';
 import { createSourceError } from '../../network/sourceErrors.js';
 import { readFileRange } from '../tools/readFileRange.js';
 import { assertContentRange, createRangeFilter, parseContentRange } from './byteRanges.js';
-import { MAX_CONNECTIONS, PIECE_WINDOW } from './createFetchSession.js';
+import { MAX_CONNECTIONS, PIECE_WINDOW } from './createConnectionQueue.js';
 import { createHeadTap } from './createHeadTap.js';
 
 const MIN_PIECE_BYTES = 256 * 1024;
@@ -49,12 +49,12 @@ function createProgressStage(totalBytes, onProgress) {
 }
 
 /** The stages for the response to the first request, which is a range or else the whole file. */
-function createFirstPieceStages({ session, stream, byteRange, response, onProgress }) {
+function createFirstPieceStages({ session, byteRange, response, expectedBytes, onProgress }) {
   const totalBytes = parseContentRange(response)?.totalBytes;
   const contentLength = Number(response.headers['content-length']);
   session.assertWithinByteLimit(totalBytes ?? contentLength);
   if (response.statusCode !== 206) {
-    return [createProgressStage(contentLength || stream.sizeBytes, onProgress)];
+    return [createProgressStage(contentLength || expectedBytes, onProgress)];
   }
   const expectedRange = { offset: 0, length: Math.min(byteRange?.length ?? Infinity, totalBytes) };
   assertContentRange(response, expectedRange);
@@ -107,14 +107,12 @@ async function assertFirstRangeUnchanged({ session, firstResponse, file }) {
 }
 
 /** Downloads a single file into `file`: in parallel ranges, or in one request if it has to. */
-export async function downloadFile({ session, stream, file, usesRanges, onHead, onProgress }) {
+export async function downloadFile(options) {
+  const { session, stream, file, usesRanges, onProgress } = options;
   const maxPieceBytes = Math.min(stream.chunkSizeBytes || Infinity, MAX_PIECE_BYTES);
   const { firstResponse, pendingPiece } = await startFirstPiece({
-    session,
-    stream,
+    ...options,
     byteRange: usesRanges ? { offset: 0, length: Math.min(MIN_PIECE_BYTES, maxPieceBytes) } : null,
-    onHead,
-    onProgress,
   });
   const firstRange = parseContentRange(firstResponse);
   if (!firstRange) {

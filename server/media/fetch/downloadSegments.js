@@ -1,5 +1,5 @@
 import { pMapIterable } from 'p-map';
-import { PIECE_WINDOW } from './createFetchSession.js';
+import { PIECE_WINDOW } from './createConnectionQueue.js';
 import { createSegmentFetcher } from './createSegmentFetcher.js';
 import { GrowingFile } from './GrowingFile.js';
 import { listSegments } from './listSegments.js';

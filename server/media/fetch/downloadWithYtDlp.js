@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createSourceError, createStatusError } from '../../network/sourceErrors.js';
 import { isInputRejection } from '../tools/runTool.js';
 import { runYtDlp } from '../tools/runYtDlp.js';
-import { MAX_CONNECTIONS } from './createFetchSession.js';
+import { MAX_CONNECTIONS } from './createConnectionQueue.js';
 import { assertFileNotTruncated } from './inspectSegment.js';
 import { splitPeriods } from './splitPeriods.js';
 import { watchThroughput } from './watchThroughput.js';
@@ -71,7 +71,7 @@ function convertYtDlpError(error) {
 }
 
 /** Has yt-dlp download a stream that needs more than plain GET requests. */
-export async function downloadWithYtDlp({ session, stream, onProgress }) {
+export async function downloadWithYtDlp({ session, stream, expectedBytes, onProgress }) {
   const cwd = session.createFilePath();
   const directory = path.join(cwd, 'output');
   await mkdir(directory, { recursive: true });
@@ -80,7 +80,7 @@ export async function downloadWithYtDlp({ session, stream, onProgress }) {
   const supervisor = superviseDownload({
     session,
     directory,
-    onBytes: (byteCount) => stream.sizeBytes && onProgress(byteCount / stream.sizeBytes),
+    onBytes: (byteCount) => expectedBytes && onProgress(byteCount / expectedBytes),
   });
   try {
     const { proxyUrl } = session.network;

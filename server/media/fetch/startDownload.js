@@ -32,18 +32,19 @@ async function downloadStream(options) {
 }
 
 /**
- * Starts to download one stream of a plan, and returns:
+ * Starts to download `stream` in `session`. `usesRanges: false` reads a file in one request, and
+ * `expectedBytes` scales `onProgress` where the site states no length. Returns:
  * - `completion`: resolves to `{ periodPaths, manifestDurationSec? }`, with one file for each
  *   period, a run of continuous timestamps.
  * - `head`: resolves to the stream's first bytes, or to null if `file` will not contain all of it.
  * - `file`: the GrowingFile that receives the stream.
  */
-export function startDownload({ session, stream, usesRanges, onProgress }) {
-  const file = new GrowingFile(session.createFilePath());
+export function startDownload(options) {
+  const file = new GrowingFile(options.session.createFilePath());
   let onHead;
   const head = new Promise((resolve) => {
     onHead = resolve;
   });
-  const download = downloadStream({ session, stream, file, usesRanges, onHead, onProgress });
+  const download = downloadStream({ ...options, file, onHead });
   return { file, head, completion: download.finally(() => onHead(null)) };
 }

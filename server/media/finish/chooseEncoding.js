@@ -5,7 +5,6 @@ import {
   getConvertedAudioBitrate,
   getConvertedVideoBitrate,
 } from './compatibility.js';
-import { findFirstPacket } from './sourceTimeline.js';
 
 // The verification checks that a copied track can fail and a converted one pass.
 const VIDEO_CHECKS = ['videoTrack', 'videoFormat', 'shape', 'constantFrameSize'];
@@ -27,10 +26,8 @@ function chooseVideoBitrate({ source, describedVideoBitrate, shownSizeBytes, dur
 }
 
 export function chooseEncoding(options) {
-  const { video, videoInput, audio, hasMixedVideoParameters } = options.source;
-  // AVI stores no presentation times, so only decoding puts its B-frames in order.
-  const lacksTimestamps = findFirstPacket(video, videoInput)?.timeSec === null;
-  const convertsVideo = hasMixedVideoParameters || lacksTimestamps || !canCopyVideo(video);
+  const { video, audio, hasMixedVideoParameters } = options.source;
+  const convertsVideo = hasMixedVideoParameters || !canCopyVideo(video);
   return {
     videoBitrate: convertsVideo ? chooseVideoBitrate(options) : null,
     isLetterboxed: Boolean(hasMixedVideoParameters),

@@ -36,6 +36,7 @@ const VIDEO_REQUIREMENTS = {
   squarePixels: (video) => Math.abs(video.sampleAspectRatio - 1) <= SQUARE_PIXEL_TOLERANCE,
   // Galleries apply quarter turns, which phone cameras write, and no other transformation.
   orientation: (video) => video.rotation % 90 === 0 && !video.isMirrored,
+  presentationTimes: (video) => !video.lacksPresentationTimes,
   progressive: (video) => !video.isInterlaced,
   sdr: (video) => !video.isHdr,
 };

@@ -12,7 +12,9 @@ function buildArguments(filePath) {
     // From the last keyframe to the end.
     ...['-sseof', String(-SAMPLE_SEC), '-noaccurate_seek', ...inputArguments],
     ...['-map', '0:v', '-map', '1:v', '-map', '0:a?', '-map', '1:a?'],
-    ...['-fps_mode', 'passthrough', '-enc_time_base:v', '1:90000', '-codec:v', 'wrapped_avframe'],
+    // Renumbers the frames, because -xerror would also stop at a repeated timestamp.
+    ...['-filter:v', 'setpts=N/TB', '-filter:a', 'asetpts=N/SR/TB'],
+    ...['-fps_mode', 'passthrough', '-codec:v', 'wrapped_avframe'],
     // Prints `#dimensions STREAM: WxH`, then a line that starts with `STREAM,` for each frame.
     ...['-f', 'framecrc', 'pipe:1'],
   ];

@@ -8,6 +8,8 @@ import {
 const BT709_TAGS = ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'];
 // ITU-R BT.2408: the brightness of diffuse white in HDR video.
 const HDR_REFERENCE_WHITE_NITS = 203;
+// Fills gaps with silence and trims overlaps.
+const FOLLOW_TIMESTAMPS_FILTER = 'aresample=async=1:min_hard_comp=0.02';
 const VARIABLE_RATE_INTERVAL_RATIO = 3;
 
 function isRgb({ pixelFormat }) {
@@ -50,6 +52,8 @@ export function buildToneMappingFilters({ colorSpace, colorPrimaries, colorTrans
 function buildVideoFilters(video, isLetterboxed) {
   const frameRate = getConvertedFrameRate(video);
   return [
+    // Such frames get their decode times, which are late by the reordering delay.
+    ...(video.lacksPresentationTimes ? ['setpts=PTS-STARTPTS'] : []),
     ...(video.isInterlaced ? ['bwdif=mode=send_frame'] : []),
     ...(video.frameRate > frameRate ? [`fps=${frameRate}`] : []),
     ...buildScaleFilters(video, isLetterboxed),
@@ -85,8 +89,7 @@ export function buildVideoConversionArguments(source, { videoBitrate, isLetterbo
 
 export function buildAudioConversionArguments(audio) {
   return [
-    // Fills gaps with silence and trims overlaps, so that the sound follows its timestamps.
-    ...['-filter:a', 'aresample=async=1:min_hard_comp=0.02'],
+    ...['-filter:a', audio.lacksPresentationTimes ? 'asetpts=N/SR/TB' : FOLLOW_TIMESTAMPS_FILTER],
     ...['-codec:a', 'aac', '-aac_coder', 'fast', '-b:a', String(getConvertedAudioBitrate(audio))],
     ...['-ac', String(getConvertedChannelCount(audio))],
     ...['-ar', audio.sampleRate === 44_100 ? '44100' : '48000'],

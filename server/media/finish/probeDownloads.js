@@ -3,12 +3,17 @@ import pMap from 'p-map';
 import { createSourceError } from '../../network/sourceErrors.js';
 import { listBoxes } from '../tools/mp4Boxes.js';
 import { probeMedia } from '../tools/probeMedia.js';
+import { relabelIsoPcm } from './relabelIsoPcm.js';
 import { selectSource } from './selectSource.js';
 
 const PIPEABLE_CONTAINERS = ['mov', 'mpegts', 'matroska', 'aac'];
 const FIRST_PACKETS = '%+#200';
 const SECOND_PROBE_BYTES = 2 * 1024 ** 2;
 const MAX_PERIOD_COUNT = 1000;
+
+function hasIsoPcm(probe) {
+  return probe?.audio?.codec === 'iso_pcm';
+}
 
 /** Where the media data starts, or null for an MP4 whose index comes after it. */
 function findMediaOffset(head) {
@@ -42,7 +47,8 @@ async function probePartialDownload({ head: pendingHead, file }, signal) {
   if (!isConclusive(probe) && (await file.waitForBytes(mediaOffset + SECOND_PROBE_BYTES, signal))) {
     probe = await probeFile(file.filePath);
   }
-  const isPipeable = isConclusive(probe) && PIPEABLE_CONTAINERS.includes(probe.container);
+  if (!isConclusive(probe)) return null;
+  const isPipeable = PIPEABLE_CONTAINERS.includes(probe.container) && !hasIsoPcm(probe);
   return isPipeable ? { probe, growingFile: file } : null;
 }
 
@@ -55,10 +61,11 @@ export async function probePartialDownloads({ downloads, signal }) {
 /** The source in complete files: the video stream's, then any audio stream's. */
 export async function probeFiles(filePaths, signal) {
   const options = { isDeepScan: true, packetIntervals: FIRST_PACKETS, signal };
-  const inputs = await pMap(filePaths, async (filePath) => ({
-    filePath,
-    probe: await probeMedia({ filePath, ...options }),
-  }));
+  const inputs = await pMap(filePaths, async (filePath) => {
+    const probe = await probeMedia({ filePath, ...options });
+    if (hasIsoPcm(probe)) await relabelIsoPcm(filePath, signal);
+    return { filePath, probe };
+  });
   return selectSource(inputs);
 }
 

@@ -1,5 +1,5 @@
 import { MAX_VIDEO_DURATION_SEC } from '@stowreel/contract';
-import { isBroadcastStream } from './sourceTimeline.js';
+import { findFirstPacket, isBroadcastStream } from './sourceTimeline.js';
 
 const HEADER_TOLERANCE = { seconds: 0.5, fraction: 0.005 };
 // Manifests round each segment's duration, and extractors round the total.
@@ -12,7 +12,10 @@ function discardImplausible(durationSec) {
 
 /** What the file's header declares for `track`. Broadcast streams have no such header. */
 function getTrackDurationSec(track, input) {
-  return track && !isBroadcastStream(input) ? discardImplausible(track.durationSec) : null;
+  if (!track || isBroadcastStream(input)) return null;
+  // The declared duration can include the frames that an edit list trims from the start.
+  const trimmedSec = track.startSec - (findFirstPacket(track, input)?.timeSec ?? track.startSec);
+  return discardImplausible(track.durationSec - Math.max(trimmedSec, 0));
 }
 
 /** What the header declares for the whole file, where it says nothing about `track`. */

@@ -16,8 +16,15 @@ import {
   listInputs,
 } from './sourceTimeline.js';
 
+// A broadcast stream can start between keyframes, so its first frames may not decode.
+const MAX_BROADCAST_ERROR_RATE = 0.2;
+
 // Demuxer messages about lost data, after which ffmpeg still exits with code 0.
-const DATA_LOSS_MESSAGE = /partial file|ended prematurely|invalid as first byte|exceeds containing/;
+const DATA_LOSS_MESSAGES = [
+  // MPEG-TS also says this wherever a segment restarts its continuity counter.
+  /^\[(?!mpegts).*\] Packet corrupt/m,
+  /partial file|ended prematurely|invalid as first byte|exceeds containing/,
+];
 
 function buildMetadataArguments({ tags, audio }) {
   return [
@@ -31,10 +38,10 @@ function buildMetadataArguments({ tags, audio }) {
 
 function buildArguments({ source, encoding, tags, outputPath }) {
   const { audio } = source;
+  const isBroadcast = listInputs(source).some(isBroadcastStream);
   return [
-    // MPEG-TS packets count as corrupt wherever a segment restarts its continuity counter.
-    ...(listInputs(source).some(isBroadcastStream) ? [] : ['-xerror']),
-    ...['-progress', 'pipe:1'],
+    ...['-loglevel', 'warning', '-progress', 'pipe:1'],
+    ...['-max_error_rate', isBroadcast ? String(MAX_BROADCAST_ERROR_RATE) : '0'],
     ...buildSourceArguments(source, getOutputStartTimes(source).videoStartSec),
     ...(encoding.videoBitrate
       ? buildVideoConversionArguments(source, encoding)
@@ -80,7 +87,7 @@ export async function writeMp4({ source, encoding, tags, outputPath, signal, onO
   });
 
   const hasBrokenPipe = (await pipeResults).some(({ status }) => status === 'rejected');
-  if (hasBrokenPipe || DATA_LOSS_MESSAGE.test(stderr)) {
+  if (hasBrokenPipe || DATA_LOSS_MESSAGES.some((pattern) => pattern.test(stderr))) {
     throw createSourceError('damaged', 'ffmpeg could not read all of the source.');
   }
 }

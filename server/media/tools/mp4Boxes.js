@@ -49,14 +49,19 @@ export async function* iterateFileBoxes(filePath, signal) {
   }
 }
 
+export async function findFileBox(filePath, type, signal) {
+  for await (const box of iterateFileBoxes(filePath, signal)) {
+    if (box.type === type) return box;
+  }
+  return null;
+}
+
 /** The payload of the file's first top-level box of `type`; empty if there is none. */
 export async function readFileBox(filePath, type, signal) {
-  for await (const box of iterateFileBoxes(filePath, signal)) {
-    if (box.type !== type) continue;
-    const length = Math.min(box.end - box.payloadStart, MAX_PAYLOAD_BYTES);
-    return readFileRange(filePath, box.payloadStart, length);
-  }
-  return Buffer.alloc(0);
+  const box = await findFileBox(filePath, type, signal);
+  if (!box) return Buffer.alloc(0);
+  const length = Math.min(box.end - box.payloadStart, MAX_PAYLOAD_BYTES);
+  return readFileRange(filePath, box.payloadStart, length);
 }
 
 /** The payloads of all boxes at a path of nested types, such as `['trak', 'mdia']`. */

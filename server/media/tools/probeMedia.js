@@ -69,8 +69,8 @@ export async function probeMedia({ filePath, isDeepScan, packetIntervals, signal
     createdAt: Date.parse(format.tags?.creation_time) || null,
     isFragmented: findBoxes(moov, ['mvex']).length > 0,
     isEncrypted: hasEncryptedTrack(moov) || streams.some((stream) => stream.tags?.enc_key_id),
-    video: selectVideoTrack(streams),
-    audio: selectAudioTrack(streams),
+    video: selectVideoTrack(streams, container),
+    audio: selectAudioTrack(streams, container),
     packets: packets.map(parsePacket),
   };
 }

@@ -2,6 +2,7 @@
 
 const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
 const INTERLACED_FIELD_ORDERS = ['tt', 'bb', 'tb', 'bt'];
+const ISO_PCM_TAGS = ['ipcm', 'fpcm'];
 const MAX_PLAUSIBLE_FRAME_RATE = 240;
 
 function parseRatio(text = '') {
@@ -16,7 +17,7 @@ function parseDuration(stream, startSec) {
   return hours * 3600 + minutes * 60 + seconds - startSec || null;
 }
 
-function parseCommonFields(stream) {
+function parseCommonFields(stream, container) {
   const startSec = Number(stream.start_time ?? 0);
   return {
     index: stream.index,
@@ -24,6 +25,7 @@ function parseCommonFields(stream) {
     profile: stream.profile ?? null,
     bitrate: Number(stream.bit_rate) || null,
     tickSec: parseRatio(stream.time_base),
+    lacksPresentationTimes: container === 'avi',
     startSec,
     durationSec: parseDuration(stream, startSec),
   };
@@ -39,7 +41,7 @@ function parseOrientation(stream) {
   return { rotation: sideData.rotation, isMirrored: a * d - b * c < 0 };
 }
 
-function parseVideoTrack(stream) {
+function parseVideoTrack(stream, container) {
   const { width = 0, height = 0 } = stream;
   const orientation = parseOrientation(stream);
   const sampleAspectRatio = parseRatio(stream.sample_aspect_ratio) ?? 1;
@@ -47,7 +49,7 @@ function parseVideoTrack(stream) {
   const isTransposed = Math.abs(orientation.rotation) % 180 === 90;
   const frameRates = [stream.avg_frame_rate, stream.r_frame_rate].map(parseRatio);
   return {
-    ...parseCommonFields(stream),
+    ...parseCommonFields(stream, container),
     ...orientation,
     width,
     height,
@@ -67,10 +69,10 @@ function parseVideoTrack(stream) {
 }
 
 /** The largest video track that is not cover art, or null. */
-export function selectVideoTrack(streams) {
+export function selectVideoTrack(streams, container) {
   const tracks = streams
     .filter((stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic)
-    .map(parseVideoTrack);
+    .map((stream) => parseVideoTrack(stream, container));
   return tracks.sort((a, b) => b.width * b.height - a.width * a.height)[0] ?? null;
 }
 
@@ -82,13 +84,15 @@ function rankAudioStream({ channels, disposition, tags = {} }) {
 }
 
 /** The original-language audio track, or null. `channels` is 0 if no packet of it was found. */
-export function selectAudioTrack(streams) {
+export function selectAudioTrack(streams, container) {
   const [stream] = streams
     .filter((candidate) => candidate.codec_type === 'audio')
     .sort((a, b) => rankAudioStream(b) - rankAudioStream(a));
   if (!stream) return null;
+  const isIsoPcm = ISO_PCM_TAGS.includes(stream.codec_tag_string);
   return {
-    ...parseCommonFields(stream),
+    ...parseCommonFields(stream, container),
+    ...(isIsoPcm && { codec: 'iso_pcm' }),
     channels: stream.channels,
     sampleRate: Number(stream.sample_rate),
     language: stream.tags?.language ?? null,

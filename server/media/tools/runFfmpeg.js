@@ -7,6 +7,9 @@ const ALLOWED_DEMUXERS = [
   ...['jpeg_pipe', 'png_pipe', 'webp_pipe', 'gif_pipe'],
 ];
 
+// A tiny file can ask for gigabytes, for example to fill a gap of hours with silence.
+const MAX_ALLOCATION_BYTES = 512 * 1024 ** 2;
+
 /** The ffmpeg or ffprobe arguments that open `location`, an absolute path or `pipe:N`. */
 export function buildInputArguments(location) {
   return [
@@ -18,5 +21,7 @@ export function buildInputArguments(location) {
 
 /** Runs ffmpeg with the options of `runTool`. Open every input with `buildInputArguments`. */
 export function runFfmpeg(args, options) {
-  return runTool('ffmpeg', ['-nostdin', '-loglevel', 'error', '-y', ...args], options);
+  const commonArguments = ['-nostdin', '-y', '-loglevel', 'error'];
+  const limitArguments = ['-max_alloc', String(MAX_ALLOCATION_BYTES)];
+  return runTool('ffmpeg', [...commonArguments, ...limitArguments, ...args], options);
 }

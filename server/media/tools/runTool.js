@@ -10,18 +10,24 @@ const MAX_STDERR_LENGTH = 64 * 1024;
 
 /** A tool that failed to start, exited with a non-zero code or exceeded `maxStdoutBytes`. */
 export class ToolError extends Error {
+  #stdout;
   #stderr;
 
-  constructor(command, { code, exitCode, signal, isMaxBuffer }, stderr) {
+  constructor(command, { code, exitCode, signal, isMaxBuffer, stdout = [] }, stderr) {
     super(`${command} failed with ${code ?? signal ?? `exit code ${exitCode}`}`);
     this.name = 'ToolError';
     this.code = stderr.includes('No space left on device') ? 'ENOSPC' : code;
     this.exitCode = exitCode;
     this.isOutputTooLarge = isMaxBuffer;
+    this.#stdout = Buffer.from(stdout);
     this.#stderr = stderr;
   }
 
-  /** A getter, so that loggers skip it: stderr can contain links and titles. */
+  // Getters, so that loggers skip them: the output can contain links and titles.
+  get stdout() {
+    return this.#stdout;
+  }
+
   get stderr() {
     return this.#stderr;
   }

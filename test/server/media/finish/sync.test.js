@@ -90,6 +90,23 @@ test('packed HLS audio is positioned by the timestamp in its ID3 tag', async () 
   await assertInSync({ commands, routes, video: 'v.m3u8', audio: 'a.m3u8' });
 });
 
+test('AVI, which stores no presentation times, stays in sync', async () => {
+  await assertInSync({ commands: [`${BOTH} -c:a pcm_s16le clip.avi`], video: 'clip.avi' });
+});
+
+test('24-bit little-endian ISO PCM is decoded as sound, not noise', async () => {
+  const commands = [`${BOTH} -c:a pcm_s24le clip.mov`];
+  const quickTimeFile = await readFile(path.join(await generateMedia(...commands), 'clip.mov'));
+  // ffmpeg 5.1 cannot write ISO PCM, so the sample entry is replaced by one of the same size.
+  const entryOffset = quickTimeFile.lastIndexOf('stsd') + 12;
+  const entrySize = quickTimeFile.readUInt32BE(entryOffset);
+  const isoFile = Buffer.from(quickTimeFile).fill(0, entryOffset + 36, entryOffset + entrySize);
+  isoFile.write('ipcm', entryOffset + 4);
+  isoFile.writeUInt16BE(0, entryOffset + 16);
+  isoFile.write('\0\0\0\x0epcmC\0\0\0\0\x01\x18', entryOffset + 36);
+  await assertInSync({ commands, routes: { 'clip.mp4': isoFile }, video: 'clip.mp4' });
+});
+
 test('a gap in the audio is filled, so that later sound stays in sync', async () => {
   const commands = [`${BOTH} -af aselect='not(between(t,2,2.5))' clip.mkv`];
   await assertInSync({ commands, video: 'clip.mkv' });

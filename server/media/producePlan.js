@@ -1,10 +1,10 @@
 import { setMaxListeners } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { createSourceError } from '../../network/sourceErrors.js';
-import { createFetchSession } from '../fetch/createFetchSession.js';
-import { startDownload } from '../fetch/startDownload.js';
-import { finishVideo } from './finishVideo.js';
+import { createSourceError } from '../network/sourceErrors.js';
+import { createFetchSession } from './fetch/createFetchSession.js';
+import { startDownload } from './fetch/startDownload.js';
+import { finishVideo } from './finish/finishVideo.js';
 
 // The shares of the progress bar. The remainder is verification.
 const COPY_SHARES = { download: 0.85, finish: 0.13 };
@@ -43,7 +43,8 @@ export async function producePlan({ plan, option, usesRanges, workDirectory, ...
   const downloads = [plan.video, plan.audio].filter(Boolean).map((stream) => {
     // Both streams download in playing order, so the video's progress stands for both.
     const onProgress = (fraction) => stream === plan.video && reportProgress('download', fraction);
-    return startDownload({ session, stream, usesRanges, onProgress });
+    const expectedBytes = stream.sizeBytes ?? option.sizeBytes;
+    return startDownload({ session, stream, usesRanges, expectedBytes, onProgress });
   });
   const timeoutMs = limits.downloadTimeoutMs;
   const downloadsSettled = superviseDownloads({ downloads, controller, timeoutMs });
