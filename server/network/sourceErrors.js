@@ -22,6 +22,7 @@ const REASON_BY_STATUS = {
   403: 'source_blocked',
   404: 'not_found',
   410: 'not_found',
+  416: 'damaged',
   429: 'source_blocked',
   451: 'region',
 };

@@ -1,4 +1,4 @@
-import { MAX_PAGE_ITEMS } from '@stowreel/contract';
+import { AppError, MAX_PAGE_ITEMS } from '@stowreel/contract';
 import readProcessUsage from 'pidusage';
 import { createSourceError } from '../../../network/sourceErrors.js';
 import { isInputRejection } from '../../tools/runTool.js';
@@ -33,11 +33,24 @@ function watchMemory({ subprocess, maxMemoryBytes, controller }) {
   subprocess.once('exit', () => clearInterval(timer));
 }
 
-function convertToolError(error) {
-  if (error.isOutputTooLarge) {
-    return createSourceError('too_large', 'The output of yt-dlp exceeds its size limit.');
+function parseReply(stdout) {
+  try {
+    return JSON.parse(stdout);
+  } catch {
+    // The SyntaxError quotes the output, so it must not reach a log.
+    return null;
   }
-  return isInputRejection(error) ? classifyExtractorError(error.stderr) : error;
+}
+
+/** When only some entries of a page fail, yt-dlp exits with 1 and still prints the others. */
+function recoverPartialReply(error) {
+  if (error.isOutputTooLarge) {
+    throw createSourceError('too_large', 'The output of yt-dlp exceeds its size limit.');
+  }
+  if (!isInputRejection(error)) throw error;
+  const reply = parseReply(error.stdout);
+  if (!reply?.entries?.some(Boolean)) throw classifyExtractorError(error.stderr);
+  return reply;
 }
 
 /**
@@ -46,17 +59,11 @@ function convertToolError(error) {
  */
 export async function runExtractor({ url, item, proxyUrl, maxMemoryBytes, signal }) {
   const controller = new AbortController();
-  const { stdout } = await runYtDlp(buildArguments({ url, item }), {
+  const reply = await runYtDlp(buildArguments({ url, item }), {
     proxyUrl,
     signal: AbortSignal.any([signal, controller.signal]),
     onSpawn: (subprocess) => watchMemory({ subprocess, maxMemoryBytes, controller }),
-  }).catch((error) => {
-    throw convertToolError(error);
-  });
-  try {
-    return JSON.parse(stdout);
-  } catch {
-    // The SyntaxError quotes the output, so it is not kept as the cause.
-    throw new Error('The output of yt-dlp is not JSON.');
-  }
+  }).then(({ stdout }) => parseReply(stdout), recoverPartialReply);
+  if (!reply) throw new AppError('unsupported_site', 'yt-dlp printed no reply.');
+  return reply;
 }

@@ -28,6 +28,11 @@ function editManifest(pattern, replacement) {
   };
 }
 
+function protectManifest() {
+  const element = '<ContentProtection schemeIdUri="urn:mpeg:dash:mp4protection:2011"/>';
+  return editManifest(/<SegmentTemplate/g, `${element}$&`);
+}
+
 function mountFeed(links) {
   const items = links.map(
     (link, index) => `<item><title>Part ${index + 1}</title><link>${link}</link></item>`,
@@ -68,9 +73,7 @@ test('takes the default audio rendition of an embedded HLS playlist', async () =
 });
 
 test('refuses DASH with ContentProtection', async () => {
-  const element = '<ContentProtection schemeIdUri="urn:mpeg:dash:mp4protection:2011"/>';
-  const routes = editManifest(/<SegmentTemplate/g, `${element}$&`);
-  await assert.rejects(describePage(['manifest.mpd'], routes), { reason: 'drm' });
+  await assert.rejects(describePage(['manifest.mpd'], protectManifest()), { reason: 'drm' });
 });
 
 test('refuses an embedded HLS playlist with a DRM session key', async () => {
@@ -117,6 +120,17 @@ test('lists the videos of a page and describes the first that can be saved', asy
   const audioUrl = source.mountFile(await generateClip(`${buildToneInput()} ${AAC} clip.mp4`)).url;
   const { item, items } = await describePage([audioUrl, clipUrl]);
   assert.deepEqual({ item, items: items.map((entry) => entry.item) }, { item: 2, items: [1, 2] });
+});
+
+test('lists the other videos of a page when yt-dlp fails on one', async () => {
+  const { items } = await describePage(
+    ['manifest.mpd', clipUrl, `${clipUrl}?part=2`],
+    protectManifest(),
+  );
+  assert.deepEqual(
+    items.map(({ item }) => item),
+    [2, 3],
+  );
 });
 
 test('lists the first 20 entries of a longer playlist', async () => {
