@@ -40,15 +40,17 @@ export const androidGallery = {
     return needsStoragePermission() ? (await requestPermissionsAsync()).status : 'granted';
   },
 
+  /** Returns the id of the newest match. */
   async findSavedVideo({ fileName, sizeBytes, since }) {
     if ((await androidGallery.getPermission()) !== 'granted') return null;
     const recentVideos = await new Query()
       .eq(AssetField.MEDIA_TYPE, MediaType.VIDEO)
       .gte(AssetField.MODIFICATION_TIME, since)
+      .orderBy({ key: AssetField.MODIFICATION_TIME, ascending: true })
       .exeForMetadata();
     // Android appends a counter to the stem of a name that is taken.
     const stem = fileName.replace(/\.mp4$/, '');
-    const savedVideo = recentVideos.find(
+    const savedVideo = recentVideos.findLast(
       ({ id, filename }) => filename?.startsWith(stem) && new File(id).size === sizeBytes,
     );
     return savedVideo?.id ?? null;

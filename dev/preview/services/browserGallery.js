@@ -36,7 +36,7 @@ export const browserGallery = {
   },
 
   async findSavedVideo({ fileName, sizeBytes, since }) {
-    const savedVideo = (await listGalleryVideos()).find(
+    const savedVideo = (await listGalleryVideos()).findLast(
       (video) =>
         video.fileName === fileName &&
         video.sizeBytes === sizeBytes &&

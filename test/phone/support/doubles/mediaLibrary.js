@@ -74,6 +74,11 @@ class Query {
     return this;
   }
 
+  orderBy({ key, ascending }) {
+    this.videos.sort((first, second) => (first[key] - second[key]) * (ascending ? 1 : -1));
+    return this;
+  }
+
   async exeForMetadata() {
     requirePermission({ writeOnly: false });
     return this.videos;
