@@ -3,6 +3,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   // NativeWind lets the theme setting override the system scheme only in this mode.
   darkMode: 'class',
+  // React Native components need no CSS reset, and Tailwind's overrides placeholderTextColor.
+  corePlugins: { preflight: false },
   theme: {
     // style/theme.js holds the values.
     colors: {

@@ -9,6 +9,9 @@ import { BRAND_BACKGROUND, BRAND_GRADIENT } from '../style/theme.js';
 import { ThemeProvider, useTheme } from '../style/ThemeProvider.jsx';
 import { useEngine } from './appContext.js';
 
+// The title is already twice the body size; any larger and one word exceeds a small screen.
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 function BrandGradient({ opacity = 1 }) {
   return (
     <LinearGradient
@@ -52,10 +55,17 @@ export function FirstRunNotice() {
             <AppText variant="heading" tone="accent" className="text-center">
               {t('firstRun.eyebrow')}
             </AppText>
-            <AppText role="heading" variant="display" className="text-center">
+            <AppText
+              role="heading"
+              variant="display"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              className="text-center"
+            >
               {t('firstRun.title')}
             </AppText>
-            <AppText className="mt-2 text-center opacity-80">{t('common.responsibleUse')}</AppText>
+            <AppText className="mt-2 w-full max-w-[320px] self-center text-center opacity-80">
+              {t('common.responsibleUse')}
+            </AppText>
           </View>
           <AppText variant="secondary" className="text-center opacity-80">
             {t('firstRun.promise')}

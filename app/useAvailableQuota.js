@@ -13,6 +13,7 @@ export function useAvailableQuota() {
   );
   const { resetsAt } = availableQuota;
 
+  // `nowMs` is a dependency so that a timer which fires early is set again.
   useEffect(() => {
     const readClock = () => setNowMs(clock.now());
     const timer = setTimeout(readClock, Date.parse(resetsAt) - clock.now());
@@ -22,7 +23,7 @@ export function useAvailableQuota() {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [clock, lifecycle, resetsAt]);
+  }, [clock, lifecycle, resetsAt, nowMs]);
 
   return availableQuota;
 }

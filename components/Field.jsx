@@ -40,7 +40,7 @@ export function Field({
         <TextInput
           aria-label={label}
           aria-invalid={isInvalid}
-          accessibilityHint={error}
+          accessibilityHint={error || undefined}
           placeholderTextColor={colors.soft}
           cursorColor={colors.accent}
           // No line height: it moves single-line input off the vertical center on iOS.

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
+import { getTextBasisStyle } from '../style/textBasis.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 
@@ -19,7 +20,7 @@ export function NoticeBox({ tone = 'danger', icon = 'alert-circle', title, messa
         BOX_CLASSES[tone],
       )}
     >
-      <View className="shrink grow basis-44 flex-row gap-2.5">
+      <View className="flex-row gap-2.5" style={getTextBasisStyle(message ? 300 : 140)}>
         <Icon name={icon} size={20} tone={tone} />
         <View className="flex-1 gap-0.5">
           {Boolean(title) && <AppText variant="label">{title}</AppText>}

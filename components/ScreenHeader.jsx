@@ -16,7 +16,7 @@ export function ScreenHeader({ title, onBack, children }) {
           <BrandMark size={34} />
         </View>
       )}
-      <AppText role="heading" variant="screenTitle" className="flex-1">
+      <AppText role="heading" aria-level={1} variant="screenTitle" className="flex-1">
         {title}
       </AppText>
       {children}

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { getTextBasisStyle } from '../style/textBasis.js';
 import { FLOATING_SHADOW } from '../style/theme.js';
 import { AppText } from './AppText.jsx';
 
@@ -9,7 +10,7 @@ export function Toast({ message, actionLabel, onAction }) {
       className="min-h-[52px] flex-row flex-wrap items-center justify-end rounded-2xl bg-ink p-1"
       style={FLOATING_SHADOW}
     >
-      <AppText variant="secondary" tone="inverse" className="shrink grow basis-40 px-3 py-3">
+      <AppText variant="secondary" tone="inverse" className="p-3" style={getTextBasisStyle(160)}>
         {message}
       </AppText>
       {Boolean(actionLabel) && (

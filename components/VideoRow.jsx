@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { getTextBasisStyle } from '../style/textBasis.js';
 import { AppText } from './AppText.jsx';
 import { Thumbnail } from './Thumbnail.jsx';
 import { TitleText } from './TitleText.jsx';
@@ -21,14 +22,14 @@ export function VideoRow({
 }) {
   const content = (
     <>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <Thumbnail
           uri={thumbnailUri}
           qualityLabel={qualityLabel}
           durationLabel={durationLabel}
           className="h-16 w-24 rounded-lg"
         />
-        <View className="flex-1 gap-0.5">
+        <View className="gap-0.5" style={getTextBasisStyle(100)}>
           <TitleText numberOfLines={2}>{title}</TitleText>
           {details.map((detail, index) => (
             <AppText key={index} variant="detail" tone="soft">

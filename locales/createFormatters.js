@@ -1,6 +1,7 @@
 import { getLayoutDirection } from './languages.js';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
+const MIN_SHOWN_BYTES = 10_000;
 
 /** Returns functions that write values in the conventions of `language`, a tag such as ar-EG. */
 export function createFormatters({ language, t }) {
@@ -28,7 +29,8 @@ export function createFormatters({ language, t }) {
     formatClockTime: (timestamp) => clockFormat.format(new Date(timestamp)),
 
     formatSize(byteCount) {
-      const megabytes = byteCount / BYTES_PER_MEGABYTE;
+      const shownByteCount = byteCount > 0 ? Math.max(byteCount, MIN_SHOWN_BYTES) : 0;
+      const megabytes = shownByteCount / BYTES_PER_MEGABYTE;
       const sizeFormat = megabytes < 10 ? smallSizeFormat : integerFormat;
       return t('common.megabytes', { size: sizeFormat.format(megabytes) });
     },

@@ -22,7 +22,7 @@ test('Acceptance 1: Fresh install, no account: Analyse shows the title, the thum
   await phone.analyseButton.click();
 
   await expect(phone.optionsSheet).toContainText(VIDEOS.ladder.title);
-  await expect(phone.optionsSheet.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(phone.optionsSheet.locator('img').last()).not.toHaveJSProperty('naturalWidth', 0);
   for (const quality of ['Best – 1080p', '720p', '480p']) {
     await expect(phone.getQualityRow(quality)).toContainText(/[1-9]\d* MB/);
   }
@@ -32,9 +32,9 @@ test('Acceptance 2: Options sheet open: 720p reaches done as an MP4 with sound',
   phone,
   site,
 }) => {
-  const { row, video } = await startHeldDownload(phone, site);
+  const { video } = await startHeldDownload(phone, site);
   video.open();
-  await expect(row).toContainText('Saved');
+  await expect(phone.announcer).toHaveText(`Saved: ${video.title}`);
 
   const [{ assetId, fileName }] = await phone.waitForSavedVideos(1);
   expect(fileName).toBe(`${video.title}_720p.mp4`);

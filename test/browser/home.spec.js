@@ -12,6 +12,16 @@ test('Paste keeps only the link of the copied text', async ({ phone, page, site 
   await expect(phone.linkField).toHaveValue(site.links.ladder);
 });
 
+test('Paste with an empty clipboard says so and keeps the typed text', async ({ phone, page }) => {
+  await page.evaluate(() => navigator.clipboard.writeText(' '));
+  await phone.linkField.fill('http://');
+
+  await page.getByRole('button', { name: 'Paste' }).click();
+
+  await expect(page.getByRole('status')).toContainText('nothing to paste');
+  await expect(phone.linkField).toHaveValue('http://');
+});
+
 test('a bad link has its own message and costs no quota', async ({ phone, page, backend }) => {
   await phone.analyseLink('my holiday video');
 

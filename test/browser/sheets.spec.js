@@ -21,6 +21,18 @@ test.describe('Options sheet', () => {
     await expect(title).toHaveCSS('-webkit-line-clamp', '3');
   });
 
+  test('dragging the sheet down closes it and keeps the link', async ({ phone, page, site }) => {
+    await phone.analyseLink(site.links.direct);
+
+    await phone.optionsSheet.getByRole('heading').hover();
+    await page.mouse.down();
+    await page.mouse.move(200, page.viewportSize().height - 1, { steps: 10 });
+    await page.mouse.up();
+
+    await expect(phone.optionsSheet).toBeHidden();
+    await expect(phone.linkField).toHaveValue(site.links.direct);
+  });
+
   test('a double tap makes one download', async ({ phone, site, backend }) => {
     await phone.analyseLink(site.links.direct);
 

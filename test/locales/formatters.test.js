@@ -7,13 +7,10 @@ const { t } = createI18n(['en']);
 const english = createFormatters({ language: 'en-US', t });
 
 test('a size is in megabytes, with two significant digits below 10', () => {
-  assert.deepEqual([0, 146_000, 4_840_000, 48_400_000, 1_234_000_000].map(english.formatSize), [
-    '0 MB',
-    '0.15 MB',
-    '4.8 MB',
-    '48 MB',
-    '1,234 MB',
-  ]);
+  assert.deepEqual(
+    [0, 900, 146_000, 4_840_000, 48_400_000, 1_234_000_000].map(english.formatSize),
+    ['0 MB', '0.01 MB', '0.15 MB', '4.8 MB', '48 MB', '1,234 MB'],
+  );
 });
 
 test('a duration shows hours only when it has any', () => {

@@ -27,9 +27,10 @@ export function OptionsSheet({ navigation, route }) {
   return (
     <SheetFrame title={t('options.title')} onClose={navigation.goBack}>
       <Thumbnail
+        isUncropped
         uri={videoInfo.thumbnailUrl}
         durationLabel={formatVideoDuration(videoInfo.durationSec)}
-        className="aspect-[2] w-full rounded-xl"
+        className="aspect-video w-full rounded-xl"
       />
       <View className="gap-1">
         <TitleText variant="heading" numberOfLines={3}>

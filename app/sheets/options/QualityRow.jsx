@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
+import { getTextBasisStyle } from '../../../style/textBasis.js';
 import { useFormatters } from '../../appContext.js';
 
 const BLOCKER_KEYS = { quota: 'options.noQuotaReason', permission: 'options.noPermissionReason' };
@@ -32,6 +33,7 @@ export function QualityRow({ option, blocker, onPress }) {
   const { formatDetails } = useFormatters();
   const { name, size, note } = useOptionText(option, blocker);
   const isEnabled = option.available && !blocker;
+  const textTone = isEnabled ? 'ink' : 'soft';
 
   return (
     <Pressable
@@ -41,20 +43,20 @@ export function QualityRow({ option, blocker, onPress }) {
       className="min-h-[60px] flex-row items-center gap-3 py-2.5 active:opacity-60"
       onPress={onPress}
     >
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText variant="strong" tone={isEnabled ? 'ink' : 'soft'}>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View style={getTextBasisStyle(100)}>
+          <AppText variant="strong" tone={textTone}>
             {name}
           </AppText>
-          <AppText variant="secondary" tone={isEnabled ? 'ink' : 'soft'}>
-            {size}
-          </AppText>
+          {Boolean(note) && (
+            <AppText variant="detail" tone="soft">
+              {note}
+            </AppText>
+          )}
         </View>
-        {Boolean(note) && (
-          <AppText variant="detail" tone="soft">
-            {note}
-          </AppText>
-        )}
+        <AppText variant="secondary" tone={textTone}>
+          {size}
+        </AppText>
       </View>
       <View
         className={clsx(

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { SheetFrame } from '../../../components/SheetFrame.jsx';
-import { TitleText } from '../../../components/TitleText.jsx';
+import { useFormatters } from '../../appContext.js';
 import { RequestNotice } from '../RequestNotice.jsx';
 import { useDownloadRequest } from '../useDownloadRequest.js';
 import { PickerFooter } from './PickerFooter.jsx';
@@ -13,6 +13,7 @@ import { PickerRow } from './PickerRow.jsx';
 export function PickerSheet({ navigation, route }) {
   const { videoInfo } = route.params;
   const { t } = useTranslation();
+  const { formatDetails } = useFormatters();
   const request = useDownloadRequest(videoInfo);
   const [selectedItems, setSelectedItems] = useState([]);
   const allItems = videoInfo.items.map(({ item }) => item);
@@ -34,20 +35,20 @@ export function PickerSheet({ navigation, route }) {
         <PickerFooter videoInfo={videoInfo} selectedItems={selectedItems} request={request} />
       }
     >
-      <View>
-        <TitleText numberOfLines={2}>{videoInfo.title}</TitleText>
-        <View className="-mb-3 flex-row flex-wrap items-center justify-between">
-          <AppText variant="secondary" tone="soft">
-            {t('options.picker.videoCount', { count: allItems.length })}
-          </AppText>
-          <Button
-            isCompact
-            variant="plain"
-            label={t(isAllSelected ? 'options.picker.selectNone' : 'options.picker.selectAll')}
-            className="-me-3"
-            onPress={() => setSelectedItems(isAllSelected ? [] : allItems)}
-          />
-        </View>
+      <View className="-mb-2 flex-row flex-wrap items-center justify-between">
+        <AppText variant="secondary" tone="soft" className="max-w-full">
+          {formatDetails([
+            videoInfo.site,
+            t('options.picker.videoCount', { count: allItems.length }),
+          ])}
+        </AppText>
+        <Button
+          isCompact
+          variant="plain"
+          label={t(isAllSelected ? 'options.picker.selectNone' : 'options.picker.selectAll')}
+          className="-me-3"
+          onPress={() => setSelectedItems(isAllSelected ? [] : allItems)}
+        />
       </View>
       <RequestNotice request={request} />
       <View className="gap-2">

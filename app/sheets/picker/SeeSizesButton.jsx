@@ -31,6 +31,7 @@ export function SeeSizesButton({ sourceUrl, item }) {
       variant="tinted"
       label={t('options.picker.seeSizes')}
       isBusy={isBusy}
+      className="grow"
       onPress={openItemOptions}
     />
   );

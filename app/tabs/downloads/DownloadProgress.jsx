@@ -7,8 +7,6 @@ import { useFormatters } from '../../appContext.js';
 import { useDownloadStatus } from './useDownloadStatus.js';
 
 const NOTE_KEYS = { queued: 'downloads.queuedNote', wifi: 'downloads.wifiNote' };
-// Digits of equal width keep the line still while it counts.
-const COUNTER_STYLE = { fontVariant: ['tabular-nums'] };
 
 export function DownloadProgress({ download }) {
   const { t } = useTranslation();
@@ -29,12 +27,10 @@ export function DownloadProgress({ download }) {
             {label}
           </AppText>
         </View>
-        <AppText variant="label" style={COUNTER_STYLE}>
-          {formatPercent(fraction)}
-        </AppText>
+        <AppText variant="label">{formatPercent(fraction)}</AppText>
       </View>
       <Meter fraction={fraction} isIdle={isIdle} label={t('downloads.progressLabel')} />
-      <AppText variant="detail" tone="soft" style={COUNTER_STYLE}>
+      <AppText variant="detail" tone="soft">
         {formatDetails([byteProgress, NOTE_KEYS[name] && t(NOTE_KEYS[name])])}
       </AppText>
     </View>

@@ -26,8 +26,9 @@ function selectShownDownload({ items }) {
 function DownloadCard({ download, otherCount, onOpen }) {
   const { t } = useTranslation();
   const { formatDetails, formatPercent } = useFormatters();
-  const { label, icon, tone, fraction } = useDownloadStatus(download);
+  const { label, icon, tone, isIdle, fraction } = useDownloadStatus(download);
   const pauseControl = usePauseControl(download);
+  const percentLabel = !isIdle && fraction < 1 && formatPercent(fraction);
   const moreLabel = otherCount > 0 && t('downloads.moreCount', { count: otherCount });
 
   return (
@@ -47,7 +48,7 @@ function DownloadCard({ download, otherCount, onOpen }) {
             {download.title}
           </TitleText>
           <AppText variant="detail" tone="soft">
-            {formatDetails([label, formatPercent(fraction), moreLabel])}
+            {formatDetails([label, percentLabel, moreLabel])}
           </AppText>
         </View>
       </Pressable>

@@ -11,7 +11,7 @@ const STATUSES = {
   network: { labelKey: 'downloads.status.waitingForNetwork', icon: 'wifi-off', tone: 'soft' },
   wifi: { labelKey: 'downloads.status.waitingForWifi', icon: 'wifi', tone: 'soft' },
   saving: { labelKey: 'downloads.status.saving', icon: 'image', tone: 'accent' },
-  done: { labelKey: 'downloads.status.done', icon: 'check-circle', tone: 'accent' },
+  done: { labelKey: 'downloads.status.done', icon: 'check', tone: 'accent' },
   failed: { labelKey: 'downloads.status.failed', icon: 'alert-circle', tone: 'danger' },
 };
 

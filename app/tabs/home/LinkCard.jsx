@@ -28,7 +28,8 @@ export function LinkCard() {
   useAnnouncement(isOnline ? errorMessage : t('common.offline'));
 
   async function pasteLink() {
-    const clipboardText = (await clipboard.readText()).trim();
+    // An unreadable clipboard is reported like an empty one.
+    const clipboardText = (await clipboard.readText().catch(() => '')).trim();
     if (clipboardText) setText(extractLink(clipboardText) ?? clipboardText);
     else showToast({ message: t('home.clipboardEmpty') });
   }

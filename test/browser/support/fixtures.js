@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createPhone } from './createPhone.js';
 import { startBackend } from './startBackend.js';
 
-// Chromium itself logs each refused or failed request. A refusal by the API is a normal reply.
+// Chromium itself logs each failed request: an API refusal, or its own favicon request offline.
 const FAILED_REQUEST_LOG = /^Failed to load resource/;
 
 /** Adds console errors, warnings, exceptions and requests to other origins to `problems`. */
@@ -12,10 +12,12 @@ function collectProblems(context, { apiUrl, issuerUrl }, problems) {
   );
   context.on('weberror', (webError) => problems.push(`exception: ${webError.error().stack}`));
   context.on('console', (message) => {
-    const isApiRefusal =
-      FAILED_REQUEST_LOG.test(message.text()) && message.location().url.startsWith(apiUrl);
-    if (['error', 'warning'].includes(message.type()) && !isApiRefusal) {
-      problems.push(`console ${message.type()}: ${message.text()} (${message.location().url})`);
+    const { url } = message.location();
+    const isExpectedFailure =
+      FAILED_REQUEST_LOG.test(message.text()) &&
+      (url.startsWith(apiUrl) || url.endsWith('/favicon.ico'));
+    if (['error', 'warning'].includes(message.type()) && !isExpectedFailure) {
+      problems.push(`console ${message.type()}: ${message.text()} (${url})`);
     }
   });
   context.on('request', (request) => {
