@@ -8,6 +8,7 @@ export const DEFAULT_LIMITS = {
   requestBodyBytes: 16 * 1024,
   resolvesPerUserPerMinute: 30,
   resolvesPerAddressPerMinute: 600,
+  descriptionKibPerAddressPerDay: 4 * 1024 ** 2,
   jobsPerAddressPerDay: 1000,
   retriesPerJobPerHour: 10,
   unknownJobCancelsPerUserPerHour: 100,

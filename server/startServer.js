@@ -6,32 +6,38 @@ import { startPeriodicTask } from './periodicTask.js';
 import { runSweep } from './retention/runSweep.js';
 import { startWorker } from './worker/startWorker.js';
 
+function closeAll(resources) {
+  return Promise.all(resources.splice(0).map((resource) => resource.close()));
+}
+
 /**
  * Migrates the database and starts what `settings.role` calls for. `parts` is a result of
  * `createParts`. The server takes ownership: `close` also closes the database and media parts.
  */
 export async function startServer(parts) {
   const { settings, database, media, limits, logger } = parts;
-  const resources = [{ close: () => database.destroy() }, media];
+  const dependencies = [{ close: () => database.destroy() }, media];
+  const services = [];
 
   async function close() {
-    while (resources.length > 0) await resources.pop().close();
+    await closeAll(services);
+    await closeAll(dependencies);
   }
 
   try {
     await migrateDatabase(parts);
     const jobChanges = await startJobChangeListener(parts);
-    resources.push(jobChanges);
+    dependencies.push(jobChanges);
     const context = { ...parts, jobChanges, rateLimiter: createRateLimiter(parts) };
 
     // A worker has only the health routes, and serves them only when it is given a port.
     const hasHttpServer = settings.role !== 'worker' || settings.port !== undefined;
     const httpServer = hasHttpServer ? await startHttpServer(context) : null;
-    if (httpServer) resources.push(httpServer);
-    if (settings.role !== 'api') resources.push(startWorker(context));
+    if (httpServer) services.push(httpServer);
+    if (settings.role !== 'api') services.push(startWorker(context));
 
     // Every role sweeps: scratch files are local, and retention must hold while workers are down.
-    resources.push(
+    services.push(
       startPeriodicTask({
         name: 'sweep',
         intervalMs: limits.sweepIntervalMs,

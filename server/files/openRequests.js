@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '@stowreel/contract';
 import { sql } from 'kysely';
+import pRetry from 'p-retry';
 import { getLeaseExpiry } from '../db/leaseExpiry.js';
 import { createJobGoneError } from '../jobs/readJob.js';
 import { startPeriodicTask } from '../periodicTask.js';
 
 const RENEWALS_PER_LEASE = 4;
 const RETRY_AFTER_SEC = 5;
+// A slot is freed just after its last byte is sent, and the client's next request can come first.
+const SLOT_RETRY_OPTIONS = {
+  retries: 1,
+  minTimeout: 150,
+  shouldRetry: ({ error }) => error.code === 'rate_limited',
+};
 
 function insertOpenRequest({ database, limits }, { id, jobId }) {
   return database.transaction().execute(async (trx) => {
@@ -43,7 +50,7 @@ function insertOpenRequest({ database, limits }, { id, jobId }) {
 export async function runWithRequestSlot(context, jobId, serveRequest) {
   const { database, limits, logger } = context;
   const id = randomUUID();
-  await insertOpenRequest(context, { id, jobId });
+  await pRetry(() => insertOpenRequest(context, { id, jobId }), SLOT_RETRY_OPTIONS);
   const renewal = startPeriodicTask({
     name: 'file request renewal',
     intervalMs: limits.leaseDurationMs / RENEWALS_PER_LEASE,

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { maxHeaderSize } from 'node:http';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { AppError } from '@stowreel/contract';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { getClientKey } from './clientKey.js';
 import { sendErrorReply } from './errorReplies.js';
 
@@ -18,10 +18,10 @@ const CORS_OPTIONS = {
   exposedHeaders: 'accept-ranges, content-range, etag, retry-after, x-request-id',
   maxAge: 7200,
 };
-const HELMET_OPTIONS = {
+const setSecurityHeaders = helmet({
   crossOriginResourcePolicy: { policy: 'cross-origin' },
   contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-};
+});
 
 /** HTTP clients label an absent body with various content types, so an empty body is always valid. */
 function acceptEmptyBodies(app) {
@@ -88,6 +88,8 @@ export async function createHttpApp({ settings: { trustProxy }, limits, logger }
   acceptEmptyBodies(app);
   logRequests(app, logger);
   await app.register(cors, CORS_OPTIONS);
-  await app.register(helmet, HELMET_OPTIONS);
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   return app;
 }

@@ -9,22 +9,22 @@ export function createRateLimiter({ settings, database, clock }) {
     return createHmac('sha256', settings.signingSecret).update(`rate:${name}:${key}`).digest();
   }
 
-  /** Counts one use or throws `rate_limited`. With a transaction as `executor`, it can roll back. */
-  async function consume({ name, key, max, windowMs }, executor = database) {
+  /** Counts `cost` or throws `rate_limited`. With a transaction as `executor`, it can roll back. */
+  async function consume({ name, key, max, windowMs, cost = 1 }, executor = database) {
     const nowMs = clock.now();
     const keyHash = hashKey({ name, key });
     const isOpen = sql`rate_limits.resets_at > ${new Date(nowMs)}`;
     const { numInsertedOrUpdatedRows } = await executor
       .insertInto('rateLimits')
-      .values({ keyHash, count: 1, resetsAt: new Date(nowMs + windowMs) })
+      .values({ keyHash, count: cost, resetsAt: new Date(nowMs + windowMs) })
       .onConflict((conflict) =>
         conflict
           .column('keyHash')
           .doUpdateSet({
-            count: sql`case when ${isOpen} then rate_limits.count + 1 else 1 end`,
+            count: sql`case when ${isOpen} then rate_limits.count else 0 end + ${cost}`,
             resetsAt: sql`case when ${isOpen} then rate_limits.resets_at else excluded.resets_at end`,
           })
-          .where(sql`not ${isOpen} or rate_limits.count < ${max}`),
+          .where(sql`not ${isOpen} or rate_limits.count + ${cost} <= ${max}`),
       )
       .executeTakeFirstOrThrow();
     if (numInsertedOrUpdatedRows > 0) return;

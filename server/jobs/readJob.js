@@ -5,8 +5,8 @@ export function createJobGoneError() {
   return new AppError('gone', 'The job is expired, cancelled or unknown');
 }
 
-/** Returns the unexpired job with its owner's `usageCount` for today, or undefined. */
-export async function findJob({ database, clock }, jobId) {
+/** Returns the unexpired jobs among `jobIds`, each with its owner's `usageCount` for today. */
+export async function findJobs({ database, clock }, jobIds) {
   const nowMs = clock.now();
   const { rows } = await sql`
     select id, user_id, status, quality, progress, size_bytes, error_code, error_reason,
@@ -16,20 +16,31 @@ export async function findJob({ database, clock }, jobId) {
         0
       ) as usage_count
     from jobs
-    where id = ${jobId} and expires_at > ${new Date(nowMs)}
+    where id = any(${jobIds}) and expires_at > ${new Date(nowMs)}
   `.execute(database);
-  return rows[0];
+  return rows;
 }
 
-export async function getJob(context, jobId) {
-  const job = await findJob(context, jobId);
+export async function findJob(context, jobId) {
+  const [job] = await findJobs(context, [jobId]);
+  return job;
+}
+
+export function requireJob(job) {
   if (!job) throw createJobGoneError();
   return job;
 }
 
 /** Another user's job is reported like an unknown one. */
-export async function getOwnedJob(context, { jobId, userId }) {
-  const job = await getJob(context, jobId);
-  if (job.userId !== userId) throw createJobGoneError();
+export function requireOwnedJob(job, userId) {
+  if (job?.userId !== userId) throw createJobGoneError();
   return job;
+}
+
+export async function getJob(context, jobId) {
+  return requireJob(await findJob(context, jobId));
+}
+
+export async function getOwnedJob(context, { jobId, userId }) {
+  return requireOwnedJob(await findJob(context, jobId), userId);
 }

@@ -1,22 +1,14 @@
-import { randomBytes } from 'node:crypto';
-import {
-  AppError,
-  JOB_LIFETIME_MS,
-  MAX_LINK_LENGTH,
-  cleanLink,
-  extractLink,
-} from '@stowreel/contract';
+import { AppError, MAX_LINK_LENGTH, cleanLink, extractLink } from '@stowreel/contract';
 import { getQuota } from '../jobs/quota.js';
+import { storeDescription } from './storeDescription.js';
 import { createThumbnailUrl } from './thumbnails.js';
-
-const JOB_TOKEN_BYTES = 18;
 
 function buildOption({ quality, height, sizeBytes, available, needsConversion }) {
   return { quality, height, sizeBytes, available, needsConversion };
 }
 
 /** Describes the first link in `text`, stores the description and returns its public VideoInfo. */
-export async function resolveVideo(context, { userId, text, item, signal }) {
+export async function resolveVideo(context, { userId, clientKey, text, item, signal }) {
   const { settings, database, media, clock } = context;
   const link = extractLink(text);
   if (!link) {
@@ -25,19 +17,13 @@ export async function resolveVideo(context, { userId, text, item, signal }) {
   }
 
   const description = await media.describeVideo({ url: cleanLink(link), item, signal });
-  const id = randomBytes(JOB_TOKEN_BYTES).toString('base64url');
-  const expiresAt = new Date(clock.now() + JOB_LIFETIME_MS);
   const options = description.options.map(buildOption);
-  await database
-    .insertInto('descriptions')
-    .values({
-      id,
-      userId,
-      description: JSON.stringify(description),
-      options: JSON.stringify(options),
-      expiresAt,
-    })
-    .execute();
+  const { id, expiresAt } = await storeDescription(context, {
+    userId,
+    clientKey,
+    description,
+    options,
+  });
 
   return {
     jobToken: id,

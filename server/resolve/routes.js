@@ -42,6 +42,7 @@ export function registerResolveRoutes(app, context) {
       await consumeResolveLimits(context, request);
       return resolveVideo(context, {
         userId: request.user.id,
+        clientKey: request.clientKey,
         text: request.body.url,
         item: request.body.item ?? undefined,
         signal: createDisconnectSignal(reply),

@@ -113,6 +113,17 @@ test('a transfer in progress is cut when its job is deleted', async () => {
   await assert.rejects(buffer(response), { code: 'ECONNRESET' });
 });
 
+test('a transfer whose client stops reading frees its request slot', async (t) => {
+  const { limits } = server.context;
+  const { transferIdleTimeoutMs } = limits;
+  limits.transferIdleTimeoutMs = 500;
+  t.after(() => Object.assign(limits, { transferIdleTimeoutMs }));
+  const { job } = await createReadyJob(server, LARGE_FILE);
+  const response = await openDownload(job.tempFileUrl).response;
+  await waitForOpenRequests(job, 0);
+  await assert.rejects(buffer(response), { code: 'ECONNRESET' });
+});
+
 test('the ninth open request of a job is refused until another closes', async () => {
   const { job, production } = await startStubJob(server);
   const downloads = Array.from({ length: 8 }, () => openDownload(job.tempFileUrl));

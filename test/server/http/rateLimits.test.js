@@ -4,7 +4,7 @@ import { after, beforeEach, test } from 'node:test';
 import { DAY_MS } from '../../../server/durations.js';
 import { assertRefusal } from '../support/assertRefusal.js';
 import { startTestServer } from '../support/startTestServer.js';
-import { createStubMedia } from '../support/stubMedia.js';
+import { buildDescription, createStubMedia } from '../support/stubMedia.js';
 import { createTestClock } from '../support/testClock.js';
 import { createStubLink, createTestUser } from '../support/testUser.js';
 
@@ -15,6 +15,7 @@ const server = await startTestServer({
   environment: { ROLE: 'api', TRUST_PROXY: 'loopback' },
   limits: {
     resolvesPerAddressPerMinute: 40,
+    descriptionKibPerAddressPerDay: 100,
     jobsPerAddressPerDay: 3,
     unknownJobCancelsPerUserPerHour: 2,
     maxProcessingJobs: 5,
@@ -67,6 +68,14 @@ test('the users of one IPv6 /56 share its resolve limit', async () => {
     15,
   );
   assert.equal((await postResolve(otherUser, '2001:db8:0:200::1')).status, 200);
+});
+
+test('an address can store only a limited volume of descriptions', async (t) => {
+  t.mock.method(server.context.media, 'describeVideo', async (request) => ({
+    ...buildDescription(request),
+    extractorInfo: 'x'.repeat(40 * 1024),
+  }));
+  assert.equal(await countAcceptedRequests(4, () => postResolve(user)), 2);
 });
 
 test("a job refused by its address's limit is not counted", async () => {

@@ -4,6 +4,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, afterEach, test } from 'node:test';
 import { createParts } from '../../../server/createParts.js';
+import { createDatabase } from '../../../server/db/connections.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../server/durations.js';
 import { runSweep } from '../../../server/retention/runSweep.js';
 import { startServer } from '../../../server/startServer.js';
@@ -40,10 +41,11 @@ function advanceAndSweep(durationMs) {
   return runSweep(context);
 }
 
-async function plantFile(directory, name) {
+async function createFile(directory, name, ageMs = 0) {
   const filePath = path.join(directory, name);
   await fs.writeFile(filePath, 'video');
-  await fs.utimes(filePath, new Date(clock.now()), new Date(clock.now()));
+  const modifiedAt = new Date(Date.now() - ageMs);
+  await fs.utimes(filePath, modifiedAt, modifiedAt);
   return filePath;
 }
 
@@ -98,31 +100,40 @@ test("a dead worker's object and scratch go at once, and a running job's scratch
   await startStubJob(server);
   const [runningKey] = await listScratchNames(context);
   const orphanKey = runningKey.replace(/_[^.]+/, `_${randomUUID()}`);
-  await plantFile(directories.videos, orphanKey);
-  await plantFile(directories.jobScratch, orphanKey);
+  await createFile(directories.videos, orphanKey);
+  await createFile(directories.jobScratch, orphanKey);
   await runSweep(context);
   assert.deepEqual(await listObjectKeys(context), []);
   assert.deepEqual(await listScratchNames(context), [runningKey]);
 });
 
-test("another database's object is deleted only at 23 h 50 min", async () => {
-  await plantFile(directories.videos, `00000000_${randomUUID()}.mp4`);
-  await advanceAndSweep(RETENTION_MS - MINUTE_MS);
-  assert.equal((await listObjectKeys(context)).length, 1);
-  await advanceAndSweep(2 * MINUTE_MS);
+test("another database's recent object is kept", async (t) => {
+  const key = `00000000_${randomUUID()}.mp4`;
+  const filePath = await createFile(directories.videos, key, RETENTION_MS - HOUR_MS);
+  t.after(() => fs.rm(filePath));
+  await runSweep(context);
+  assert.deepEqual(await listObjectKeys(context), [key]);
+});
+
+test('an object of 23 h 50 min is deleted even while the database is unreachable', async (t) => {
+  await createFile(directories.videos, `00000000_${randomUUID()}.mp4`, RETENTION_MS);
+  const databaseUrl = context.settings.databaseUrl.replace('stowreel_test', 'stowreel_missing');
+  const database = createDatabase({ ...context, settings: { databaseUrl } });
+  t.after(() => database.destroy());
+  await runSweep({ ...context, database });
   assert.deepEqual(await listObjectKeys(context), []);
 });
 
 test("the operator's own files in the store are never deleted", async (t) => {
-  const filePath = await plantFile(directories.videos, 'holiday.mp4');
+  const filePath = await createFile(directories.videos, 'holiday.mp4', 30 * DAY_MS);
   t.after(() => fs.rm(filePath));
-  await advanceAndSweep(30 * DAY_MS);
+  await runSweep(context);
   assert.deepEqual(await listObjectKeys(context), ['holiday.mp4']);
 });
 
 test('a probe file left by a killed process is deleted after an hour', async () => {
-  await plantFile(directories.probeScratch, 'probe');
-  await advanceAndSweep(HOUR_MS + MINUTE_MS);
+  await createFile(directories.probeScratch, 'probe', HOUR_MS);
+  await runSweep(context);
   assert.deepEqual(await listScratchNames(context), []);
 });
 
