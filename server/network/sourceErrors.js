@@ -35,7 +35,8 @@ export function createSourceError(reason, message, { cause } = {}) {
 
 export function createStatusError(statusCode) {
   const reason = REASON_BY_STATUS[statusCode] ?? 'source_unreachable';
-  return createSourceError(reason, `The source responded with HTTP ${statusCode}.`);
+  const error = createSourceError(reason, `The source responded with HTTP ${statusCode}.`);
+  return Object.assign(error, { sourceStatus: statusCode });
 }
 
 export function createPrivateAddressError() {
