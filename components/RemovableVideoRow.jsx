@@ -1,21 +1,22 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { I18nManager, Pressable, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useTheme } from '../style/ThemeProvider.jsx';
+import { Pressable, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
+import { useSwipeReveal } from './useSwipeReveal.js';
 import { VideoRow } from './VideoRow.jsx';
 
-// Swipeable arranges its actions by the system's direction, which can differ from the app's.
-const CONTAINER_STYLE = { direction: I18nManager.isRTL ? 'rtl' : 'ltr', overflow: 'visible' };
-// The button has a fixed width, which is the length of the swipe.
+const BUTTON_WIDTH = 104;
+const BUTTON_GAP = 8;
+// Larger text would not fit BUTTON_WIDTH.
 const MAX_FONT_SCALE = 1.5;
 
 function RemoveButton({ label, onPress }) {
   return (
     <Pressable
       role="button"
-      className="flex-1 items-center justify-center gap-1 rounded-xl bg-danger px-2 active:opacity-70"
+      className="absolute inset-y-0 end-0 items-center justify-center gap-1 rounded-xl bg-danger px-2 active:opacity-70"
+      style={{ width: BUTTON_WIDTH }}
       onPress={onPress}
     >
       <Icon name="trash-2" size={20} tone="inverse" />
@@ -33,55 +34,48 @@ function RemoveButton({ label, onPress }) {
 
 /**
  * A VideoRow whose remove button appears after a swipe or a long press. Screen readers get it as a
- * custom action. `onReveal(swipeableRef)` lets the list close this row later.
+ * custom action.
  */
-export function RemovableVideoRow({ id, removeLabel, onRemove, onReveal, onPress, ...rowProps }) {
-  const { direction } = useTheme();
-  const swipeableRef = useRef(null);
-  const [revealedId, setRevealedId] = useState(null);
-  const isRevealed = revealedId === id;
-  const isRightToLeft = direction === 'rtl';
-
-  // FlashList reuses this component for other ids, which must not inherit an open row.
-  if (revealedId && !isRevealed) setRevealedId(null);
-  useLayoutEffect(() => swipeableRef.current.reset(), [id]);
-
-  function markRevealed() {
-    setRevealedId(id);
-    onReveal(swipeableRef);
-  }
-
-  function revealButton() {
-    markRevealed();
-    if (isRightToLeft) swipeableRef.current.openLeft();
-    else swipeableRef.current.openRight();
-  }
-
-  const renderAction = () => (
-    <View className="w-28 ps-2" style={{ direction }}>
-      {isRevealed && <RemoveButton label={removeLabel} onPress={onRemove} />}
-    </View>
-  );
+export function RemovableVideoRow({
+  itemId,
+  removeLabel,
+  onRemove,
+  isRevealed,
+  onRevealChange,
+  onPress,
+  ...rowProps
+}) {
+  const { swipeGesture, offsetStyle, isSwiping } = useSwipeReveal({
+    itemId,
+    distance: BUTTON_WIDTH + BUTTON_GAP,
+    isRevealed,
+    onRevealChange,
+  });
+  const isButtonShown = isRevealed || isSwiping;
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      containerStyle={CONTAINER_STYLE}
-      childrenContainerStyle={{ direction }}
-      overshootFriction={8}
-      renderLeftActions={isRightToLeft ? renderAction : undefined}
-      renderRightActions={isRightToLeft ? undefined : renderAction}
-      onSwipeableOpenStartDrag={markRevealed}
-      onSwipeableClose={() => setRevealedId(null)}
-    >
-      <VideoRow
-        {...rowProps}
-        accessibilityActions={[{ name: 'remove', label: removeLabel }]}
-        onAccessibilityAction={onRemove}
-        onLongPress={revealButton}
-        // A swipe with a mouse ends in a click.
-        onPress={() => !isRevealed && onPress()}
-      />
-    </Swipeable>
+    <View>
+      {isButtonShown && <RemoveButton label={removeLabel} onPress={onRemove} />}
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <Animated.View style={offsetStyle}>
+          <VideoRow
+            {...rowProps}
+            accessibilityActions={[{ name: 'remove', label: removeLabel }]}
+            onAccessibilityAction={onRemove}
+            onLongPress={() => onRevealChange(true)}
+            // A swipe with a mouse ends in a click.
+            onPress={() => !isButtonShown && onPress()}
+          />
+          {isRevealed && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              className="absolute inset-0"
+              onPress={() => onRevealChange(false)}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }

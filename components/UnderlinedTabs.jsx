@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 import { AppText } from './AppText.jsx';
+import { TAB_ROLE } from './tabRole.js';
 
 export function UnderlinedTabs({ labelsByValue, selectedValue, onSelect }) {
   return (
@@ -8,7 +9,7 @@ export function UnderlinedTabs({ labelsByValue, selectedValue, onSelect }) {
       {Object.entries(labelsByValue).map(([value, label]) => (
         <Pressable
           key={value}
-          role="tab"
+          role={TAB_ROLE}
           aria-selected={value === selectedValue}
           className={clsx(
             'min-h-11 flex-1 justify-center border-b-2 py-1 active:opacity-70',

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, RefreshControl } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import { createApp } from '../../app/createApp.jsx';
 import { createDeviceServices } from '../../services/createDeviceServices.js';
@@ -14,10 +14,6 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-// Metro bundles the source, in which Babel finds the worklets. Jest would load the compiled file.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
 // FlashList draws no row until it has measured a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -71,6 +67,11 @@ async function openSavedVideo() {
 async function chooseDefaultQuality() {
   await tapControl(TAB_ROLE, 'Settings');
   await tapControl('radio', '720p');
+}
+
+async function openAccountSheet() {
+  await tapControl(TAB_ROLE, 'Settings');
+  await tapControl('button', 'Create account / Sign in');
 }
 
 afterEach(() => BackgroundService.stop());
@@ -129,4 +130,35 @@ test('Settings offers "Wi-Fi only" on Android alone', async () => {
   await openHome();
   await tapControl(TAB_ROLE, 'Settings');
   expect(screen.queryAllByText('Wi-Fi only')).toHaveLength(isAndroid ? 1 : 0);
+});
+
+test('a screen reader removes a history entry with a custom action', async () => {
+  await openSavedVideo();
+  await tapControl('button', 'Back');
+  const event = { nativeEvent: { actionName: 'remove' } };
+  fireEvent(screen.getByTestId('history-row'), 'accessibilityAction', event);
+  expect(screen.getByText('Videos you save will appear here')).toBeOnTheScreen();
+});
+
+test('the account form has autofill hints for password managers', async () => {
+  await openHome();
+  await openAccountSheet();
+  expect(screen.getByLabelText('E-mail')).toHaveProp('autoComplete', 'username');
+  expect(screen.getByLabelText('Password')).toHaveProp('autoComplete', 'new-password');
+  await tapControl(TAB_ROLE, 'Sign in');
+  expect(screen.getByLabelText('Password')).toHaveProp('autoComplete', 'current-password');
+});
+
+test('pulling History down syncs the account', async () => {
+  await openSavedVideo();
+  await tapControl('button', 'Back');
+  await openAccountSheet();
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'name@example.test');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
+  await performAction(() => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
+  await tapControl(TAB_ROLE, 'History');
+  await performAction(() => {
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  });
+  expect(screen.getByText('History is up to date')).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ export function AccountSheet({ navigation, route }) {
     // While history is unreadable nothing syncs, so there is nothing to ask.
     const entryCount = await engine.sync.countForeignEntries().catch(() => 0);
     // A toast would cover the buttons of the question.
-    if (entryCount === 0) showToast({ message });
+    showToast(entryCount === 0 ? { message } : null);
     setForeignEntryCount(entryCount);
   }
 

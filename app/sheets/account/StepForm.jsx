@@ -1,6 +1,7 @@
 import { MIN_PASSWORD_LENGTH } from '@stowreel/contract';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { Field } from '../../../components/Field.jsx';
@@ -8,7 +9,7 @@ import { NoticeBox } from '../../../components/NoticeBox.jsx';
 import { PasswordField } from '../../../components/PasswordField.jsx';
 import { useAnnouncement } from '../../useAnnouncement.js';
 
-function ControlledField({ control, name, labelKey, placeholderKey, ...inputProps }) {
+function ControlledField({ control, name, labelKey, hintKey, ...inputProps }) {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
@@ -17,19 +18,25 @@ function ControlledField({ control, name, labelKey, placeholderKey, ...inputProp
   const Input = name === 'password' ? PasswordField : Field;
 
   return (
-    <Input
-      ref={ref}
-      label={t(labelKey)}
-      placeholder={placeholderKey && t(placeholderKey, { count: MIN_PASSWORD_LENGTH })}
-      error={fieldState.error?.message}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      autoCapitalize="none"
-      autoCorrect={false}
-      submitBehavior="submit"
-      {...inputProps}
-    />
+    <View className="gap-2">
+      <Input
+        ref={ref}
+        label={t(labelKey)}
+        error={fieldState.error?.message}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        autoCapitalize="none"
+        autoCorrect={false}
+        submitBehavior="submit"
+        {...inputProps}
+      />
+      {hintKey && !fieldState.error && (
+        <AppText variant="secondary" tone="soft">
+          {t(hintKey, { count: MIN_PASSWORD_LENGTH })}
+        </AppText>
+      )}
+    </View>
   );
 }
 

@@ -24,7 +24,7 @@ const CURRENT_PASSWORD_FIELD = {
 const NEW_PASSWORD_FIELD = {
   name: 'password',
   labelKey: 'account.password',
-  placeholderKey: 'account.passwordHint',
+  hintKey: 'account.passwordHint',
   autoComplete: 'new-password',
 };
 

@@ -3,6 +3,7 @@ import { EMAIL_CODE_LENGTH } from '@stowreel/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { describeError } from '../../../locales/describeError.js';
 import { useEngine } from '../../appContext.js';
 import { FORM_STEPS } from './formSteps.js';
@@ -40,6 +41,8 @@ export function useAccountForm({ initialStepName, onSignedIn }) {
   }
 
   async function submitValues(values) {
+    // The keyboard could cover the busy button or the server's refusal.
+    Keyboard.dismiss();
     try {
       await step.submit(engine.account, values);
     } catch (error) {

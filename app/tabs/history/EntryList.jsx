@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
@@ -18,21 +18,18 @@ export function EntryList({ entryQuery, isSyncing, onSync }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const listRef = useRef(null);
-  const revealedRowRef = useRef(null);
+  const [revealedId, setRevealedId] = useState(null);
 
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current.scrollToTop({ animated: false });
   }, [filters, sortOrder]);
 
-  const closeOtherRow = useCallback((swipeableRef) => {
-    if (revealedRowRef.current !== swipeableRef) revealedRowRef.current?.current?.close();
-    revealedRowRef.current = swipeableRef;
-  }, []);
-
   const renderEntry = useCallback(
-    ({ item }) => <EntryRow entry={item} onReveal={closeOtherRow} />,
-    [closeOtherRow],
+    ({ item }) => (
+      <EntryRow entry={item} isRevealed={item.id === revealedId} setRevealedId={setRevealedId} />
+    ),
+    [revealedId],
   );
 
   return (
@@ -43,6 +40,7 @@ export function EntryList({ entryQuery, isSyncing, onSync }) {
       renderItem={renderEntry}
       // Otherwise a new or restored first row is inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
+      onScrollBeginDrag={() => setRevealedId(null)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_STYLE}

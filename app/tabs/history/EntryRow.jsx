@@ -5,17 +5,22 @@ import { View } from 'react-native';
 import { RemovableVideoRow } from '../../../components/RemovableVideoRow.jsx';
 import { useEngine, useFormatters } from '../../appContext.js';
 
-export const EntryRow = memo(function EntryRowContent({ entry, onReveal }) {
+export const EntryRow = memo(function EntryRowContent({ entry, isRevealed, setRevealedId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const engine = useEngine();
   const { formatDay, formatDetails, formatQuality, formatSize, formatVideoDuration } =
     useFormatters();
 
+  function removeEntry() {
+    setRevealedId(null);
+    engine.history.removeEntry(entry.id);
+  }
+
   return (
     <View className="px-4 pb-2">
       <RemovableVideoRow
-        id={entry.id}
+        itemId={entry.id}
         testID="history-row"
         title={entry.title}
         thumbnailUri={engine.history.getThumbnailUri(entry)}
@@ -26,8 +31,9 @@ export const EntryRow = memo(function EntryRowContent({ entry, onReveal }) {
           formatDetails([formatSize(entry.sizeBytes), formatDay(entry.savedAt)]),
         ]}
         removeLabel={t('history.remove')}
-        onRemove={() => engine.history.removeEntry(entry.id)}
-        onReveal={onReveal}
+        onRemove={removeEntry}
+        isRevealed={isRevealed}
+        onRevealChange={(shouldReveal) => setRevealedId(shouldReveal ? entry.id : null)}
         onPress={() => navigation.navigate('VideoDetail', { entryId: entry.id })}
       />
     </View>

@@ -46,14 +46,18 @@ describe('search', () => {
 
 describe('filters', () => {
   const entries = [
-    buildEntry(1, { site: 'clips.test', quality: 'best' }),
+    buildEntry(1, { site: 'clips.test', quality: 'best', height: 1080 }),
     buildEntry(2, { site: 'videos.test', quality: 'best' }),
-    buildEntry(3, { site: 'videos.test', quality: '480p' }),
+    buildEntry(3, { site: 'videos.test', quality: '480p', height: 480 }),
   ];
 
   it('combines site and quality', () => {
     const filters = { query: '', site: 'videos.test', quality: 'best' };
     assert.deepEqual(filterEntries(entries, filters), [entries[1]]);
+  });
+
+  it('finds a Best save under its own height', () => {
+    assert.deepEqual(filterEntries(entries, { query: '', quality: '720p' }), [entries[1]]);
   });
 
   it('lists the most frequent site first', () => {
