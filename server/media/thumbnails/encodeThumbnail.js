@@ -13,10 +13,10 @@ const SCALE_FACTOR = `min(1,${MAX_OUTPUT_SIDE}/max(iw*sar,ih))`;
 const scaleToEven = (side) => `'max(2,2*round(${side}*${SCALE_FACTOR}/2))'`;
 const SHRINK_FILTERS = [`scale=${scaleToEven('iw*sar')}:${scaleToEven('ih')}`, 'setsar=1'];
 const SKIP_BLACK_FILTERS = [
-  'blackframe=amount=0',
+  'blackframe=amount=0:threshold=64',
   'metadata=select:key=lavfi.blackframe.pblack:function=less:value=90',
 ];
-const SELECT_TYPICAL_FILTER = 'thumbnail=12';
+const SELECT_TYPICAL_FILTER = 'thumbnail=24';
 
 async function runEncoder({ filePath, filters, quantiserScale, signal }) {
   const args = [
@@ -59,5 +59,5 @@ export async function encodeFrame({ filePath, signal }) {
     return encodeJpeg({ filePath, filters, signal });
   };
   const jpeg = await encodeSelection([...SKIP_BLACK_FILTERS, SELECT_TYPICAL_FILTER]);
-  return jpeg ?? encodeSelection([]);
+  return jpeg ?? encodeSelection([SELECT_TYPICAL_FILTER]);
 }

@@ -10,7 +10,7 @@ import { readManifestFacts } from './manifestFacts.js';
 const DEADLINE_MARGIN_MS = 1000;
 const TRANSIENT_REASONS = ['source_unreachable', 'source_blocked', 'damaged'];
 
-function isSelfDescribing(format) {
+function canRankAsDeclared(format) {
   return !format.video || getHeight(format) > 0;
 }
 
@@ -25,12 +25,12 @@ function inspectContent({ format, context, signal }) {
 }
 
 function applyManifestFacts(format, { durationSec, hasSeveralPeriods }) {
-  if (!format.stream?.fragments) return format;
-  // A template gives every fragment the same duration, which overstates the last one.
+  // More exact than a sum of fragments, since a template gives the last one the full duration.
   const timedFormat = { ...format, durationSec: durationSec ?? format.durationSec };
   if (!hasSeveralPeriods) return timedFormat;
-  if (!format.stream.extractorInfo.formats[0].is_dash_periods) {
-    throw new AppError('unsupported_site', 'This yt-dlp release does not join DASH periods.');
+  const { fragments, extractorInfo } = format.stream;
+  if (!fragments || !extractorInfo.formats[0].is_dash_periods) {
+    throw new AppError('unsupported_site', 'yt-dlp did not join the periods of the DASH manifest.');
   }
   return { ...timedFormat, stream: { ...format.stream, delivery: 'extractor' } };
 }
@@ -47,10 +47,9 @@ export function createInspector(context) {
   }
 
   async function fetchManifestFacts({ manifestUrl, stream }) {
-    const manifest = await runRequests(
-      limits.inspectTimeoutMs,
-      (signal) => fetchManifestText({ network, stream: { ...stream, url: manifestUrl }, signal }),
-      // yt-dlp has just read it, and some sites serve a manifest only once.
+    // A failure is no refusal: yt-dlp has just read it, and some sites serve it only once.
+    const manifest = await runRequests(limits.inspectTimeoutMs, (signal) =>
+      fetchManifestText({ network, stream: { ...stream, url: manifestUrl }, signal }),
     ).catch(() => null);
     return manifest ? readManifestFacts(manifest.text) : {};
   }
@@ -65,13 +64,13 @@ export function createInspector(context) {
 
   /** Falls back to what a format declares when its source fails in a way that fetching retries. */
   async function inspectOrTrust(format) {
-    const maxDurationMs = isSelfDescribing(format) ? limits.inspectTimeoutMs : Infinity;
+    const maxDurationMs = canRankAsDeclared(format) ? limits.inspectTimeoutMs : Infinity;
     try {
       return await runRequests(maxDurationMs, (signal) =>
         inspectContent({ format, context, signal }),
       );
     } catch (error) {
-      if (!isSelfDescribing(format) || !TRANSIENT_REASONS.includes(error.reason)) throw error;
+      if (!canRankAsDeclared(format) || !TRANSIENT_REASONS.includes(error.reason)) throw error;
       return { ...format, isInspected: true };
     }
   }
@@ -83,7 +82,7 @@ export function createInspector(context) {
         loadManifestFacts(format),
         inspectOrTrust(format),
       ]);
-      return applyManifestFacts(result, facts);
+      return Array.isArray(result) ? result : applyManifestFacts(result, facts);
     } catch (error) {
       context.signal.throwIfAborted();
       if (!(error instanceof AppError) || error.reason === 'busy') throw error;

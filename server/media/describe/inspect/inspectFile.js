@@ -36,7 +36,8 @@ export async function inspectFile({ format, context, signal }) {
     mediaBytes: head.totalBytes ?? format.mediaBytes,
     isInspected: true,
   };
-  if (head.totalBytes && format.durationSec && !needsProbe(format)) return inspectedFormat;
+  const hasStatedDuration = format.durationSec || format.manifestUrl;
+  if (head.totalBytes && hasStatedDuration && !needsProbe(format)) return inspectedFormat;
 
   const { sample, probe } = await probeFile({ stream, head, context, signal });
   if (probe ? isStillImage(probe, sample) : !isMediaFile(head.bytes)) {

@@ -39,19 +39,27 @@ async function fetchTypicalSample({ segments, ...options }) {
   }
 }
 
-function hasUnusualTsOverhead(sampleBytes, bytesPerSec) {
-  if (!isTransportStream(sampleBytes)) return false;
-  return bytesPerSec < MIN_TYPICAL_TS_BYTES_PER_SEC || sampleBytes.includes(TS_NULL_PACKET_START);
+function hasUnusualTsOverhead(bytes, bytesPerSec) {
+  if (!isTransportStream(bytes)) return false;
+  return bytesPerSec < MIN_TYPICAL_TS_BYTES_PER_SEC || bytes.includes(TS_NULL_PACKET_START);
 }
 
-async function probeSegmentSample({ bytes, totalBytes, durationSec, context }) {
-  const probe = await runWithScratchFile(context.scratchDirectory, async (filePath) => {
+function probeBytes(bytes, context) {
+  return runWithScratchFile(context.scratchDirectory, async (filePath) => {
     await writeFile(filePath, bytes);
     return probeSample({ filePath, listsPackets: true, context });
   });
+}
+
+async function sampleSegments({ context, ...options }) {
+  const bytes = await fetchTypicalSample(options);
+  return { bytes, probe: needsProbe(options.format) ? await probeBytes(bytes, context) : null };
+}
+
+function readProbedFields({ probe, sampleBytes, totalBytes, durationSec }) {
   // A bad segment is retried, and reported, when the video is fetched.
   if (!probe || probe.video?.width === 0) return {};
-  const sample = { coverage: 'head', sampleBytes: bytes.length, totalBytes };
+  const sample = { coverage: 'head', sampleBytes, totalBytes };
   return {
     video: probe.video,
     audio: measureAudioTrack(probe),
@@ -69,18 +77,19 @@ export async function inspectSegments({ format, context, signal }) {
   if (segments.length === 0) throw createSourceError('no_video', 'The format has no segments.');
 
   const source = { network, segments, signal, stream: { ...stream, cookies } };
-  const [bytes, totalBytes] = await Promise.all([
-    fetchTypicalSample({ ...source, format }),
+  const [{ bytes, probe: trackProbe }, totalBytes] = await Promise.all([
+    sampleSegments({ ...source, format, context }),
     estimateSegmentBytes({ ...source, trackType: format.video ? 'video' : 'audio' }),
   ]);
   const durationSec = listing.durationSec || format.durationSec;
   const mediaShare = isTransportStream(bytes) ? TYPICAL_TS_MEDIA_SHARE : 1;
-  const isProbeUseful = needsProbe(format) || hasUnusualTsOverhead(bytes, totalBytes / durationSec);
+  const needsOverheadProbe = !trackProbe && hasUnusualTsOverhead(bytes, totalBytes / durationSec);
+  const probe = needsOverheadProbe ? await probeBytes(bytes, context) : trackProbe;
   return {
     ...format,
     durationSec,
     mediaBytes: totalBytes && totalBytes * mediaShare,
-    ...(isProbeUseful && (await probeSegmentSample({ bytes, totalBytes, durationSec, context }))),
+    ...readProbedFields({ probe, sampleBytes: bytes.length, totalBytes, durationSec }),
     isInspected: true,
   };
 }

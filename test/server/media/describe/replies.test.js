@@ -93,6 +93,28 @@ for (const [name, route] of Object.entries({
   });
 }
 
+function buildTwoPeriodReply(fields) {
+  const url = mountRoute('<MPD mediaPresentationDuration="PT4S"><Period/><Period/></MPD>');
+  const fragments = [{ url: clipUrl, duration: 2 }];
+  return {
+    ...DECLARED_FORMAT,
+    url,
+    manifest_url: url,
+    protocol: 'http_dash_segments',
+    fragments,
+    ...fields,
+  };
+}
+
+test('lets yt-dlp fetch DASH periods that it has joined', async () => {
+  const { options } = await describeReply(buildTwoPeriodReply({ is_dash_periods: true }));
+  assert.equal(options[0].plans[0].video.delivery, 'extractor');
+});
+
+test('refuses DASH periods that yt-dlp lists separately, instead of saving one', async () => {
+  await assert.rejects(describeReply(buildTwoPeriodReply()), { code: 'unsupported_site' });
+});
+
 const REFUSED_MEDIA = {
   login: respondWith(401),
   source_blocked: respondWith(403),
