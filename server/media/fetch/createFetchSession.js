@@ -20,7 +20,6 @@ function shouldRetryPiece({ error, attemptNumber }) {
 
 function createResponseError({ statusCode, headers }) {
   return Object.assign(createStatusError(statusCode), {
-    sourceStatus: statusCode,
     sourceRetryAfterSec: Math.min(Number(headers['retry-after']) || 0, MAX_RETRY_AFTER_SEC),
   });
 }

@@ -1,4 +1,4 @@
-const HEAD_BYTES = 512 * 1024;
+const HEAD_BYTES = 384 * 1024;
 
 /** A pipeline stage that calls `onHead` with the first bytes as soon as they have passed. */
 export function createHeadTap(onHead) {

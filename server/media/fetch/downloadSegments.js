@@ -27,18 +27,21 @@ export async function downloadSegments({ session, stream, file, onHead, onProgre
   }
 
   const periodFiles = [file];
+  const videoParameterSets = new Set();
   let previousPiece = null;
   for await (const { segment, index, piece } of pMapIterable(segments, fetchPiece, PIECE_WINDOW)) {
     if (segment.startsNewPeriod) periodFiles.push(new GrowingFile(session.createFilePath()));
     else if (previousPiece?.container && piece.container)
       assertSegmentFollows(previousPiece, piece);
     await periodFiles.at(-1).appendPiece(piece.filePath);
+    if (piece.videoParameters) videoParameterSets.add(piece.videoParameters);
     previousPiece = piece;
     onProgress((index + 1) / segments.length);
   }
 
   return {
     periodPaths: periodFiles.map(({ filePath }) => filePath),
+    hasMixedVideoParameters: videoParameterSets.size > 1,
     manifestDurationSec: segments.reduce((sum, { durationSec }) => sum + (durationSec ?? 0), 0),
   };
 }

@@ -8,6 +8,7 @@ import {
   estimateEndTimestamp,
   isTransportStream,
   readFirstTimestamps,
+  readVideoParameters,
   TS_CLOCK_HZ,
   TS_PACKET_BYTES,
 } from '../tools/transportStream.js';
@@ -100,14 +101,16 @@ const INSPECTORS = {
 
 /**
  * Throws unless the file is one whole media segment of about `durationSec`. Resolves to its
- * `container` and `startTimes`, which maps each track to its first timestamp in its own units.
+ * `container`, any `videoParameters`, and `startTimes`, which maps each track to its first
+ * timestamp in its own units.
  */
 export async function inspectSegment({ filePath, durationSec, signal }) {
   const outline = await readOutline(filePath);
   const { container } = outline;
   if (!container) throw createSourceError('damaged', 'A segment does not contain media data.');
   const startTimes = await INSPECTORS[container]({ ...outline, durationSec, signal });
-  return { container, startTimes };
+  const videoParameters = container === 'ts' ? readVideoParameters(outline.head) : null;
+  return { container, startTimes, videoParameters };
 }
 
 /** Throws for the truncations of a single file that ffmpeg does not report. */

@@ -34,8 +34,8 @@ async function downloadStream(options) {
 /**
  * Starts to download `stream` in `session`. `usesRanges: false` reads a file in one request, and
  * `expectedBytes` scales `onProgress` where the site states no length. Returns:
- * - `completion`: resolves to `{ periodPaths, manifestDurationSec? }`, with one file for each
- *   period, a run of continuous timestamps.
+ * - `completion`: resolves to `{ periodPaths, manifestDurationSec?, hasMixedVideoParameters? }`,
+ *   with one file for each period, a run of continuous timestamps.
  * - `head`: resolves to the stream's first bytes, or to null if `file` will not contain all of it.
  * - `file`: the GrowingFile that receives the stream.
  */

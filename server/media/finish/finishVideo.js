@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { joinPeriods } from './joinPeriods.js';
-import { probePartialDownloads, probePeriods } from './probeDownloads.js';
+import { probePeriods } from './probeDownloads.js';
+import { probePartialDownloads } from './probePartialDownloads.js';
 import { copyWhileDownloading, writeVerifiedMp4 } from './writeVerifiedMp4.js';
 
 /** The plan's streams have no sound, and another plan may have it. */
@@ -29,7 +30,8 @@ async function finishCompleteDownloads(job) {
   const periods = await probePeriods(job);
   const source = periods.length === 1 ? periods[0] : await joinPeriods({ ...job, periods });
   assertRequiredAudio(job, source);
-  return writeVerifiedMp4(job, source);
+  const { hasMixedVideoParameters } = await job.downloads[0].completion;
+  return writeVerifiedMp4(job, { hasMixedVideoParameters, ...source });
 }
 
 /**

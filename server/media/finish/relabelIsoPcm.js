@@ -8,6 +8,10 @@ const BIT_DEPTH_OFFSET = 9;
 
 const QUICKTIME_TYPES = { ipcm24: 'in24', ipcm32: 'in32', fpcm32: 'fl32', fpcm64: 'fl64' };
 
+export function hasIsoPcm(probe) {
+  return probe?.audio?.codec === 'iso_pcm';
+}
+
 function relabelSampleEntry(stsd) {
   const configOffset = stsd.indexOf('pcmC');
   if (configOffset < 0) return;

@@ -56,7 +56,9 @@ export function getOutputStartTimes(source) {
 }
 
 function openInput(input, index) {
-  return buildInputArguments(input.filePath ?? `pipe:${FIRST_PIPE_DESCRIPTOR + index}`);
+  const location = input.filePath ?? `pipe:${FIRST_PIPE_DESCRIPTOR + index}`;
+  // With the default queue of 8 packets, ffmpeg mostly sleeps when it reads two pipes.
+  return ['-thread_queue_size', '4096', ...buildInputArguments(location)];
 }
 
 /** The ffmpeg arguments that select both tracks, in sync, with the video at `videoStartSec`. */

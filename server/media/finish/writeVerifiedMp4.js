@@ -35,7 +35,8 @@ export async function copyWhileDownloading(job, source) {
   if (encoding.videoBitrate) return null;
   try {
     const result = await writeAndVerify({ job, source, encoding, durationSec });
-    return result.failedChecks.length === 0 ? result.sizeBytes : null;
+    const { hasMixedVideoParameters } = await job.downloads[0].completion;
+    return result.failedChecks.length === 0 && !hasMixedVideoParameters ? result.sizeBytes : null;
   } catch (error) {
     // Some valid files can be read only with seeking.
     if (error.reason === 'damaged') return null;

@@ -6,19 +6,17 @@ import { buildInputArguments } from './runFfmpeg.js';
 import { isInputRejection, runTool } from './runTool.js';
 import { TS_CLOCK_HZ } from './transportStream.js';
 
-// Enough to find a track whose first packet comes minutes into an MPEG-TS or FLV file.
-const DEEP_SCAN_ARGUMENTS = ['-probesize', '100M', '-analyzeduration', '300M'];
 const ID3_SEARCH_BYTES = 4096;
 const PACKET_ARGUMENTS = [
   '-show_entries',
   'packet=stream_index,size,pts_time,dts_time,duration_time,flags',
 ];
 
-async function runFfprobe({ filePath, isDeepScan, packetIntervals, signal }) {
+async function runFfprobe({ filePath, inputOptions, packetIntervals, signal }) {
   const args = [
     ...['-loglevel', 'error', '-print_format', 'json', '-show_format', '-show_streams'],
     ...['-show_data_hash', 'CRC32'],
-    ...(isDeepScan ? DEEP_SCAN_ARGUMENTS : []),
+    ...inputOptions,
     ...(packetIntervals ? [...PACKET_ARGUMENTS, '-read_intervals', packetIntervals] : []),
     ...buildInputArguments(filePath),
   ];
@@ -51,10 +49,11 @@ function parsePacket(packet) {
  * Describes the media file at `filePath`, which may be incomplete. Resolves to null if ffprobe
  * cannot read it. `container` is the demuxer's name: `mov` covers MP4, and `matroska` WebM.
  * Durations are the ones that the file declares, and can be wrong. `packets` lists those within
- * `packetIntervals`, which has the syntax of ffprobe's `-read_intervals`.
+ * `packetIntervals`, which has the syntax of ffprobe's `-read_intervals`. `inputOptions` are
+ * further ffprobe arguments.
  */
-export async function probeMedia({ filePath, isDeepScan, packetIntervals, signal }) {
-  const report = await runFfprobe({ filePath, isDeepScan, packetIntervals, signal });
+export async function probeMedia({ filePath, inputOptions = [], packetIntervals, signal }) {
+  const report = await runFfprobe({ filePath, inputOptions, packetIntervals, signal });
   const moov = await readFileBox(filePath, 'moov', signal);
   // ffprobe rejects many encrypted MP4s outright.
   if (!report && !hasEncryptedTrack(moov)) return null;

@@ -6,6 +6,11 @@ export const TS_CLOCK_PERIOD = 2 ** 33;
 
 const SYNC_BYTE = 0x47;
 const PES_START_CODE = 0x000001;
+const FIRST_AUDIO_STREAM_ID = 0xc0;
+const FIRST_VIDEO_STREAM_ID = 0xe0;
+const LAST_VIDEO_STREAM_ID = 0xef;
+// A start code and a NAL unit header of type 7.
+const SEQUENCE_PARAMETER_SET = /\x00\x00\x01[\x27\x47\x67](.{9})/s;
 const NULL_PID = 0x1fff;
 const PES_HEADER_WITH_PTS_BYTES = 14;
 
@@ -29,7 +34,7 @@ function* iteratePackets(bytes) {
 /** The timestamp of the audio or video PES packet that starts in this TS packet, or null. */
 function parseTimestamp({ isUnitStart, payload }) {
   if (!isUnitStart || payload.length < PES_HEADER_WITH_PTS_BYTES) return null;
-  const isAudioOrVideo = payload[3] >= 0xc0 && payload[3] <= 0xef;
+  const isAudioOrVideo = payload[3] >= FIRST_AUDIO_STREAM_ID && payload[3] <= LAST_VIDEO_STREAM_ID;
   const hasPts = (payload[7] & 0x80) !== 0;
   if (payload.readUIntBE(0, 3) !== PES_START_CODE || !isAudioOrVideo || !hasPts) return null;
   // 33 bits, in groups of 3, 15 and 15 that each end with a marker bit.
@@ -64,4 +69,13 @@ export function endsWithFullPacket(bytes) {
   const [packet] = iteratePackets(bytes.subarray(-TS_PACKET_BYTES));
   const isTable = packet.isUnitStart && parseTimestamp(packet) === null;
   return !packet.hasAdaptationField && !isTable && packet.pid !== NULL_PID;
+}
+
+/** The start of the first H.264 sequence parameter set, which covers the frame size, or null. */
+export function readVideoParameters(bytes) {
+  for (const { isUnitStart, payload } of iteratePackets(bytes)) {
+    const match = isUnitStart && SEQUENCE_PARAMETER_SET.exec(payload.toString('latin1'));
+    if (match && payload[3] >= FIRST_VIDEO_STREAM_ID) return match[1];
+  }
+  return null;
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { buildPictureInput, generateClip, generateMedia, H264 } from '../support/generateClip.js';
-import { hashVideoFrames, probeClip } from '../support/inspectClip.js';
+import { hashVideoFrames, listVideoFrames, probeClip } from '../support/inspectClip.js';
 import { sendBody } from '../support/startSourceServer.js';
 import { buildStream, startTestProducer } from '../support/startTestProducer.js';
 
@@ -57,6 +57,15 @@ test('periods with different init segments join at the size of the longest', asy
     await produceFromPlaylist(commands, { 'v.m3u8': prependIdent }),
   );
   assert.deepEqual([video.width, video.height, video.nb_frames], [160, 90, '100']);
+});
+
+test('a segment of another frame size is fitted to the size of the rest', async () => {
+  const commands = [`${HLS} v.m3u8`, `${HLS} ${H264} -vf crop=64:64 square.m3u8`];
+  const swapSegment = (exchange) =>
+    sendBody(exchange, exchange.body.toString().replace('v1.ts', 'square1.ts'));
+  const filePath = await produceFromPlaylist(commands, { 'v.m3u8': swapSegment });
+  const frameWidths = (await listVideoFrames(filePath)).map(({ width }) => width);
+  assert.deepEqual(frameWidths, Array(75).fill(160));
 });
 
 for (const [container, encoding] of [

@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
-import { execa } from 'execa';
 import { buildPictureInput, generateClip, H264 } from '../support/generateClip.js';
-import { hashVideoFrames, probeClip, readColorGrid } from '../support/inspectClip.js';
+import {
+  hashVideoFrames,
+  listVideoFrames,
+  probeClip,
+  readColorGrid,
+} from '../support/inspectClip.js';
 import { buildStream, startTestProducer } from '../support/startTestProducer.js';
 
 const { source, produceVideo, produceFromFile, close } = await startTestProducer();
@@ -92,8 +96,7 @@ test('a conversion keeps the timestamps of variable-rate video', async () => {
   const selection = "-vf select='lt(n,3)+eq(n,20)+eq(n,45)' -fps_mode vfr";
   const clipPath = await generateClip(`${buildPictureInput()} ${selection} ${VP9} clip.webm`);
   const filePath = await produceFromFile(clipPath);
-  const { stdout } = await execa`ffprobe -of json -show_entries frame=pts_time ${filePath}`;
-  const frameTimes = JSON.parse(stdout).frames.map((frame) => Number(frame.pts_time));
+  const frameTimes = (await listVideoFrames(filePath)).map((frame) => Number(frame.pts_time));
   assert.deepEqual(frameTimes, [0, 0.04, 0.08, 0.8, 1.8]);
 });
 

@@ -9,6 +9,11 @@ export async function probeClip(filePath) {
   return { format, streams, video: findStream('video'), audio: findStream('audio') };
 }
 
+export async function listVideoFrames(filePath) {
+  const { stdout } = await execa`ffprobe -of json -select_streams v -show_frames ${filePath}`;
+  return JSON.parse(stdout).frames;
+}
+
 /** A hash of all decoded frames, which is equal only for a copy that lost nothing. */
 export async function hashVideoFrames(filePath) {
   const { stdout } = await execa`ffmpeg -i ${filePath} -an -fps_mode passthrough -f md5 -`;
