@@ -63,6 +63,7 @@ test('a video finished during a brief outage reaches its held file request', asy
 
 test('a job abandoned during a long outage runs again afterwards', async () => {
   const { user, job, openSource } = await startBlockedJob();
+  server.outputLines.length = 0;
 
   proxy.cutConnections();
   openSource();

@@ -8,7 +8,7 @@ import { createTestUser } from '../support/testUser.js';
 import { startDeployment } from './support/startDeployment.js';
 
 const deployment = await startDeployment();
-const { api, site } = deployment;
+const { api, source, clipPath } = deployment;
 const [worker, server] = await Promise.all([
   deployment.startProcess({ after }, { variables: { PORT: '' } }),
   deployment.startProcess({ after }, { variables: { ROLE: 'all', TRUST_PROXY: 'loopback' } }),
@@ -45,7 +45,9 @@ test('the output of the processes holds no link, title, e-mail, address or token
     'user-agent': 'planted',
     'x-request-id': 'planted',
   };
-  const link = `${site.createGatedVideo({ title: 'planted title' }).link}?key=planted`;
+  const page = `<html><title>planted</title><video src="${source.mountFile(clipPath).url}"></video>`;
+  const { baseUrl } = source.mount({ routes: { 'planted.html': page } });
+  const link = `${baseUrl}/planted.html`;
   const videoInfo = await user.resolveLink(link);
   const job = await user.createJob({ link, quality: '480p' });
   for (const url of [videoInfo.thumbnailUrl, job.tempFileUrl]) {
@@ -55,7 +57,7 @@ test('the output of the processes holds no link, title, e-mail, address or token
     );
   }
   const requests = [
-    ['POST', '/resolve', { url: `${site.origin}/planted` }],
+    ['POST', '/resolve', { url: `${baseUrl}/planted-missing` }],
     ['POST', '/resolve', '{"url": planted'],
     ['GET', '/planted?planted'],
     ['GET', '/planted%E0%A4%A'],

@@ -49,7 +49,7 @@ test('the job of a worker killed during an S3 upload is finished', S3_TEST_OPTIO
     variables: { S3_ENDPOINT: proxy.url },
     limits: SHORT_LEASE,
   });
-  proxy.stallAfterBytes(20_000);
+  proxy.stallAfterBytes(10_000);
   const { user, job } = await deployment.createJob();
   await waitUntil(proxy.hasStalled);
 

@@ -75,7 +75,7 @@ test("a cancel stops the ffmpeg of another process and deletes the job's scratch
 });
 
 test('a job whose source stalls fails, and its retry is free', async (t) => {
-  await startProcess(t, { limits: { media: { throughputWindowMs: 1500, retryDelayMs: 1 } } });
+  await startProcess(t, { limits: { media: { idleTimeoutMs: 1000, retryDelayMs: 1 } } });
   const { user, job, openSource } = await startBlockedJob();
   assert.equal((await user.waitForJobEnd(job)).reason, 'source_unreachable');
 

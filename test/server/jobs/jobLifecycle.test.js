@@ -60,7 +60,19 @@ test('a held poll returns the processing job when its wait is over', async () =>
   assert.equal((await user.getJob(job, 0.1)).status, 'processing');
 });
 
-for (const id of [randomUUID(), 'not-a-uuid', '%00', 'x'.repeat(500)]) {
+test('simultaneous held polls see only their own jobs', async () => {
+  const [first, second] = await Promise.all([createReadyJob(server), createReadyJob(server)]);
+  const pollJob = async ({ user }, { job }) => {
+    const { body } = await user.sendRequest('GET', `/jobs/${job.id}?wait=2`);
+    return body.id ?? body.error.code;
+  };
+  assert.deepEqual(
+    await Promise.all([pollJob(first, first), pollJob(second, second), pollJob(first, second)]),
+    [first.job.id, second.job.id, 'gone'],
+  );
+});
+
+for (const id of ['00000000-0000-4000-8000-000000000000', 'not-a-uuid', '%00', 'x'.repeat(500)]) {
   test(`the unknown job id ${id.slice(0, 10)} is gone`, async () => {
     const user = await createTestUser(server);
     assertRefusal(await user.sendRequest('GET', `/jobs/${id}`), 410, 'gone');
