@@ -47,7 +47,7 @@ export function createPermissions({ services: { gallery, notifications }, stores
     }
   }
 
-  const waitForPrompts = () => Promise.resolve(pendingPrompts);
+  const waitForGalleryPrompt = () => Promise.allSettled([pendingGalleryRequest]);
 
-  return { readGalleryPermission, requestPermissions, assertGalleryAccess, waitForPrompts };
+  return { readGalleryPermission, requestPermissions, assertGalleryAccess, waitForGalleryPrompt };
 }

@@ -23,8 +23,9 @@ export function createWorkNotification({ background, permissions, getContent, ge
   }
 
   async function startWork() {
-    // Android hides the notification of a service that started before the prompt was answered.
-    await permissions.waitForPrompts();
+    // The notification prompt is not awaited, because the phone can be locked before it is
+    // answered. After a grant, the next update makes the notification visible.
+    await permissions.waitForGalleryPrompt();
     const content = getContent();
     if (!content) return;
     try {

@@ -86,6 +86,15 @@ test('an unanswered notification prompt does not delay the download', async (t) 
   assert.equal(phone.device.galleryAssets.length, 1);
 });
 
+test('the service runs when the phone is locked at the notification prompt', async (t) => {
+  const phone = await startPhone(t);
+  phone.device.answerNotificationPrompt = () => new Promise(() => {});
+  await startDownload(phone);
+  await lockPhoneFor(phone, MINUTE_MS);
+  assert.equal(phone.listCalls('background.startWork').length, 1);
+  assert.equal(phone.device.galleryAssets.length, 1);
+});
+
 test('failing notification services do not fail the download', async (t) => {
   const phone = await startPhone(t);
   for (const name of [
