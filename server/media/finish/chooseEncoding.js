@@ -4,6 +4,7 @@ import {
   canCopyVideo,
   getConvertedAudioBitrate,
   getConvertedVideoBitrate,
+  limitVideoBitrate,
 } from './compatibility.js';
 
 // The verification checks that a copied track can fail and a converted one pass.
@@ -11,18 +12,20 @@ const VIDEO_CHECKS = ['videoTrack', 'videoFormat', 'shape', 'constantFrameSize']
 const AUDIO_CHECKS = ['audioFormat', 'audioContinuity'];
 
 const MAX_SIZE_ERROR = 0.08;
-// A wrong estimate must not ruin the quality, and a still picture cannot use more bits.
-const BITRATE_CORRECTION = { min: 0.5, max: 8 };
+// A wrong estimate must not ruin the quality.
+const MIN_BITRATE_FRACTION = 0.5;
+// A picture that needs more than this is too still to use the bits.
+const MAX_BITRATE_FACTOR = 8;
 // Over longer videos x264 reaches its average bit rate in one pass.
 const MAX_CORRECTED_DURATION_SEC = 60;
 
 /** An unforeseen conversion gets the bit rate that results in the size shown for a copy. */
 function chooseVideoBitrate({ source, describedVideoBitrate, shownSizeBytes, durationSec }) {
-  if (describedVideoBitrate) return Math.round(describedVideoBitrate);
+  if (describedVideoBitrate) return limitVideoBitrate(describedVideoBitrate);
   if (!shownSizeBytes || !durationSec) return getConvertedVideoBitrate(source.video);
   const totalBitrate = (shownSizeBytes * 8) / durationSec;
   const audioBitrate = source.audio ? getConvertedAudioBitrate(source.audio) : 0;
-  return Math.round(Math.max(totalBitrate - audioBitrate, totalBitrate / 4));
+  return limitVideoBitrate(Math.max(totalBitrate - audioBitrate, totalBitrate / 4));
 }
 
 export function chooseEncoding(options) {
@@ -54,7 +57,8 @@ export function chooseSizeCorrection({ encoding, output, sizeBytes, shownSizeByt
   if (Math.abs(sizeBytes / shownSizeBytes - 1) <= MAX_SIZE_ERROR) return null;
   const videoBytes = (output.video.bitrate * output.video.durationSec) / 8;
   const factor = (videoBytes + shownSizeBytes - sizeBytes) / videoBytes;
-  const isAttainable = factor >= BITRATE_CORRECTION.min && factor <= BITRATE_CORRECTION.max;
-  if (!isAttainable) return null;
-  return { ...encoding, videoBitrate: Math.round(encoding.videoBitrate * factor) };
+  const neededBitrate = output.video.bitrate * factor;
+  const keepsQuality = neededBitrate >= encoding.videoBitrate * MIN_BITRATE_FRACTION;
+  if (!keepsQuality || factor > MAX_BITRATE_FACTOR) return null;
+  return { ...encoding, videoBitrate: limitVideoBitrate(encoding.videoBitrate * factor) };
 }

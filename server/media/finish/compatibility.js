@@ -18,7 +18,8 @@ const BITRATE_FACTORS = { av1: 2.4, vp9: 2, hevc: 2, vp8: 1.3, h264: 1.3 };
 const BITS_PER_PIXEL = { min: 0.005, typical: 0.1, max: 0.3 };
 const MIN_VIDEO_BITRATE = 8000;
 const TYPICAL_FRAME_RATE = 30;
-const MAX_CONVERTED_FRAME_RATE = 60;
+const FRAME_RATE_AT_MAX_SIZE = 60;
+const MAX_PIXELS_PER_SEC = MAX_LONG_SIDE * MAX_SHORT_SIDE * FRAME_RATE_AT_MAX_SIZE;
 
 function getDownscaleFactor(width, height) {
   const longSideFactor = MAX_LONG_SIDE / Math.max(width, height);
@@ -62,24 +63,27 @@ export function getConvertedFrameSize({ displayWidth, displayHeight }) {
   return { width: scaleSide(displayWidth), height: scaleSide(displayHeight) };
 }
 
-export function getConvertedFrameRate({ frameRate }) {
-  return Math.min(frameRate || TYPICAL_FRAME_RATE, MAX_CONVERTED_FRAME_RATE);
+/** The source's frame rate, unless that would exceed H.264 level 5.2. */
+export function getConvertedFrameRate(video) {
+  const { width, height } = getConvertedFrameSize(video);
+  const frameRate = video.frameRate || TYPICAL_FRAME_RATE;
+  return width * height * frameRate <= MAX_PIXELS_PER_SEC ? frameRate : FRAME_RATE_AT_MAX_SIZE;
+}
+
+/** The nearest bit rate that x264 accepts. */
+export function limitVideoBitrate(bitrate) {
+  return Math.max(Math.round(bitrate), MIN_VIDEO_BITRATE);
 }
 
 /** The H.264 bit rate of a conversion, in bit/s. `frameRate` and `bitrate` may be unknown. */
-export function getConvertedVideoBitrate({
-  codec,
-  displayWidth,
-  displayHeight,
-  frameRate,
-  bitrate,
-}) {
-  const { width, height } = getConvertedFrameSize({ displayWidth, displayHeight });
-  const pixelsPerSec = width * height * getConvertedFrameRate({ frameRate });
+export function getConvertedVideoBitrate(video) {
+  const { codec, bitrate } = video;
+  const { width, height } = getConvertedFrameSize(video);
+  const pixelsPerSec = width * height * getConvertedFrameRate(video);
   const { min, typical, max } = BITS_PER_PIXEL;
   const bitsPerPixel = bitrate ? (bitrate * (BITRATE_FACTORS[codec] ?? 1)) / pixelsPerSec : typical;
   const limitedBitsPerPixel = Math.min(Math.max(bitsPerPixel, min), max);
-  return Math.max(Math.round(pixelsPerSec * limitedBitsPerPixel), MIN_VIDEO_BITRATE);
+  return limitVideoBitrate(pixelsPerSec * limitedBitsPerPixel);
 }
 
 export function getConvertedChannelCount({ channels }) {

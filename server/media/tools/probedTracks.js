@@ -68,12 +68,16 @@ function parseVideoTrack(stream, container) {
   };
 }
 
-/** The largest video track that is not cover art, or null. */
+function countPixels({ width = 0, height = 0, nb_frames: frameCount }) {
+  return width * height * (Number(frameCount) || 1);
+}
+
+/** The main video track, or null. Cover art and a motion photo's stills are tracks too. */
 export function selectVideoTrack(streams, container) {
-  const tracks = streams
-    .filter((stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic)
-    .map((stream) => parseVideoTrack(stream, container));
-  return tracks.sort((a, b) => b.width * b.height - a.width * a.height)[0] ?? null;
+  const [stream] = streams
+    .filter(({ codec_type: type, disposition }) => type === 'video' && !disposition.attached_pic)
+    .sort((a, b) => countPixels(b) - countPixels(a));
+  return stream ? parseVideoTrack(stream, container) : null;
 }
 
 function rankAudioStream({ channels, disposition, tags = {} }) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
 import { probeMedia } from '../../../../server/media/tools/probeMedia.js';
-import { buildPictureInput, generateMedia, H264 } from '../support/generateClip.js';
+import { buildPictureInput, generateClip, generateMedia, H264 } from '../support/generateClip.js';
 
 const directory = await generateMedia(
   `${buildPictureInput()} ${H264} -hls_playlist_type vod list.m3u8`,
@@ -14,3 +14,11 @@ for (const name of ['list.m3u8', 'list.ffconcat']) {
     assert.equal(await probeMedia({ filePath: path.join(directory, name) }), null);
   });
 }
+
+test("a motion photo's video is preferred to its larger still", async () => {
+  const still = buildPictureInput({ size: '320x180', durationSec: 0.04 });
+  const filePath = await generateClip(
+    `${still} ${buildPictureInput()} -map 0 -map 1 ${H264} a.mp4`,
+  );
+  assert.equal((await probeMedia({ filePath })).video.width, 160);
+});
