@@ -20,8 +20,15 @@ export function AlertDialog({
 }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isBusy = actions.some((action) => action.isBusy);
+
+  // Closing would not stop an action that is already running.
+  function requestClose() {
+    if (!isBusy) onClose();
+  }
+
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={requestClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/60">
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -30,7 +37,7 @@ export function AlertDialog({
           contentContainerClassName="grow items-center justify-center p-4"
         >
           <View
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={requestClose}
             className="w-full max-w-[360px] gap-4 rounded-3xl border border-outline bg-panel p-6"
           >
             {icon && (
@@ -63,6 +70,7 @@ export function AlertDialog({
               <Button
                 variant="neutral"
                 label={closeLabel ?? t('common.cancel')}
+                disabled={isBusy}
                 onPress={onClose}
               />
             </View>

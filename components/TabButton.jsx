@@ -1,12 +1,11 @@
 import { clsx } from 'clsx';
-import { Platform, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
+import { TAB_ROLE } from './tabRole.js';
 
 // Four labels share one line. Like the system's tab bar, iOS enlarges a tab on a long press.
 const MAX_FONT_SCALE = 1.2;
-// VoiceOver has no trait for the tab role.
-const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 export function TabButton({ icon, label, isSelected, badge, isBadgeAlert, ...pressableProps }) {
   const tone = isSelected ? 'accent' : 'soft';
