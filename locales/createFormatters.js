@@ -2,11 +2,15 @@ import { getLayoutDirection } from './languages.js';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MIN_SHOWN_BYTES = 10_000;
+const RIGHT_TO_LEFT_MARK = '\u200F';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Returns functions that write values in the conventions of `language`, a tag such as ar-EG. */
 export function createFormatters({ language, t }) {
-  // The right-to-left mark stops adjacent Latin parts from merging into one left-to-right run.
-  const detailSeparator = getLayoutDirection(language) === 'rtl' ? ' \u200F· ' : ' · ';
+  const isRightToLeft = getLayoutDirection(language) === 'rtl';
+  // A middle dot resembles the Arabic zero. The mark keeps adjacent Latin parts in separate runs.
+  const detailSeparator = isRightToLeft ? ` ${RIGHT_TO_LEFT_MARK}– ` : ' · ';
   const integerFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 0 });
   const smallSizeFormat = new Intl.NumberFormat(language, { maximumSignificantDigits: 2 });
   const twoDigitFormat = new Intl.NumberFormat(language, { minimumIntegerDigits: 2 });
@@ -18,6 +22,11 @@ export function createFormatters({ language, t }) {
   });
   const clockFormat = new Intl.DateTimeFormat(language, { hour: 'numeric', minute: '2-digit' });
 
+  /** Stops right-to-left text from reordering digits and Latin letters, as in 7:10 PM. */
+  function isolateText(text) {
+    return isRightToLeft ? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE : text;
+  }
+
   return {
     formatNumber: (value) => integerFormat.format(value),
 
@@ -26,7 +35,7 @@ export function createFormatters({ language, t }) {
 
     formatDay: (timestamp) => dayFormat.format(new Date(timestamp)),
 
-    formatClockTime: (timestamp) => clockFormat.format(new Date(timestamp)),
+    formatClockTime: (timestamp) => isolateText(clockFormat.format(new Date(timestamp))),
 
     formatSize(byteCount) {
       const shownByteCount = byteCount > 0 ? Math.max(byteCount, MIN_SHOWN_BYTES) : 0;
@@ -53,6 +62,9 @@ export function createFormatters({ language, t }) {
       if (height) return `${height}p`;
       return quality === 'best' ? t('common.bestQuality') : quality;
     },
+
+    /** Takes a host name or an e-mail address. */
+    formatAddress: isolateText,
 
     formatDetails: (parts) => parts.filter(Boolean).join(detailSeparator),
   };

@@ -20,7 +20,8 @@ function FactRow({ label, value }) {
 
 export function EntryFacts({ entry }) {
   const { t } = useTranslation();
-  const { formatClockTime, formatDay, formatDetails, formatQuality, formatSize } = useFormatters();
+  const { formatAddress, formatClockTime, formatDay, formatDetails, formatQuality, formatSize } =
+    useFormatters();
 
   return (
     <DividedPanel>
@@ -30,7 +31,7 @@ export function EntryFacts({ entry }) {
         label={t('video.saved')}
         value={formatDetails([formatDay(entry.savedAt), formatClockTime(entry.savedAt)])}
       />
-      <FactRow label={t('video.site')} value={entry.site} />
+      <FactRow label={t('video.site')} value={formatAddress(entry.site)} />
       <View className="gap-1 py-3">
         <AppText variant="secondary" tone="soft">
           {t('video.link')}

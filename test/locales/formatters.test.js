@@ -5,6 +5,7 @@ import { createI18n } from '../../locales/createI18n.js';
 
 const { t } = createI18n(['en']);
 const english = createFormatters({ language: 'en-US', t });
+const arabic = createFormatters({ language: 'ar-EG', t });
 
 test('a size is in megabytes, with two significant digits below 10', () => {
   assert.deepEqual(
@@ -31,11 +32,20 @@ test('a quality shows its real height when that is known', () => {
 });
 
 test('the region selects the digits', () => {
-  assert.equal(createFormatters({ language: 'ar-EG', t }).formatVideoDuration(65), '١:٠٥');
+  assert.equal(arabic.formatVideoDuration(65), '١:٠٥');
 });
 
 test('the region selects the order of a date', () => {
   const timestamp = new Date(2027, 2, 9, 12).toISOString();
   assert.equal(english.formatDay(timestamp), 'Mar 9, 2027');
   assert.equal(createFormatters({ language: 'en-GB', t }).formatDay(timestamp), '9 Mar 2027');
+});
+
+test('an address is isolated only in a right-to-left language', () => {
+  assert.equal(arabic.formatAddress('1234@example.test'), '\u20681234@example.test\u2069');
+  assert.equal(english.formatAddress('1234@example.test'), '1234@example.test');
+});
+
+test('right-to-left details are separated by a dash, which cannot be read as a zero', () => {
+  assert.equal(arabic.formatDetails(['٢٠٢٧', '٧:٠٨']), '٢٠٢٧ \u200F– ٧:٠٨');
 });

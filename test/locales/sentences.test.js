@@ -3,15 +3,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { DEFAULT_LANGUAGE, SENTENCES_BY_LANGUAGE } from '../../locales/languages.js';
+import { listSentenceEntries, PLURAL_SUFFIX } from './support/sentenceEntries.js';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..', '..');
 const SOURCE_DIRECTORIES = ['app', 'components', 'engine', 'locales'];
-const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
-function listKeys(sentences, prefix = '') {
-  return Object.entries(sentences).flatMap(([name, value]) =>
-    typeof value === 'string' ? prefix + name : listKeys(value, `${prefix}${name}.`),
-  );
+function listKeys(sentences) {
+  return listSentenceEntries(sentences).map(([key]) => key);
 }
 
 /** Returns each string literal in the source that starts with one of `subjects` and a dot. */

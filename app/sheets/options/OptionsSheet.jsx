@@ -15,7 +15,7 @@ export function OptionsSheet({ navigation, route }) {
   const { videoInfo } = route.params;
   const { t } = useTranslation();
   const { downloads } = useEngine();
-  const { formatVideoDuration } = useFormatters();
+  const { formatAddress, formatVideoDuration } = useFormatters();
   const savedEntry = useHistory((history) => history.findByVideoKey(videoInfo.videoKey));
   const request = useDownloadRequest(videoInfo);
   const { quota, blocker, isSubmitting, submitRequest } = request;
@@ -38,7 +38,7 @@ export function OptionsSheet({ navigation, route }) {
         </TitleText>
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <AppText variant="secondary" tone="soft" className="max-w-full">
-            {videoInfo.site}
+            {formatAddress(videoInfo.site)}
           </AppText>
           {blocker !== 'quota' && (
             <AppText variant="secondary" tone="soft">

@@ -13,7 +13,7 @@ import { PickerRow } from './PickerRow.jsx';
 export function PickerSheet({ navigation, route }) {
   const { videoInfo } = route.params;
   const { t } = useTranslation();
-  const { formatDetails } = useFormatters();
+  const { formatAddress, formatDetails } = useFormatters();
   const request = useDownloadRequest(videoInfo);
   const [selectedItems, setSelectedItems] = useState([]);
   const allItems = videoInfo.items.map(({ item }) => item);
@@ -38,7 +38,7 @@ export function PickerSheet({ navigation, route }) {
       <View className="-mb-2 flex-row flex-wrap items-center justify-between">
         <AppText variant="secondary" tone="soft" className="max-w-full">
           {formatDetails([
-            videoInfo.site,
+            formatAddress(videoInfo.site),
             t('options.picker.videoCount', { count: allItems.length }),
           ])}
         </AppText>

@@ -8,7 +8,7 @@ import { DownloadProgress } from './DownloadProgress.jsx';
 
 export function DownloadRow({ download }) {
   const { t } = useTranslation();
-  const { formatQuality, formatVideoDuration } = useFormatters();
+  const { formatAddress, formatQuality, formatVideoDuration } = useFormatters();
 
   return (
     <VideoRow
@@ -18,7 +18,7 @@ export function DownloadRow({ download }) {
       thumbnailUri={download.thumbnailUrl}
       qualityLabel={formatQuality(download)}
       durationLabel={formatVideoDuration(download.durationSec)}
-      details={[download.site]}
+      details={[formatAddress(download.site)]}
     >
       {download.state === 'failed' ? (
         <NoticeBox

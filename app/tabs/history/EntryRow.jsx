@@ -9,8 +9,14 @@ export const EntryRow = memo(function EntryRowContent({ entry, isRevealed, setRe
   const { t } = useTranslation();
   const navigation = useNavigation();
   const engine = useEngine();
-  const { formatDay, formatDetails, formatQuality, formatSize, formatVideoDuration } =
-    useFormatters();
+  const {
+    formatAddress,
+    formatDay,
+    formatDetails,
+    formatQuality,
+    formatSize,
+    formatVideoDuration,
+  } = useFormatters();
 
   function removeEntry() {
     setRevealedId(null);
@@ -27,7 +33,7 @@ export const EntryRow = memo(function EntryRowContent({ entry, isRevealed, setRe
         qualityLabel={formatQuality(entry)}
         durationLabel={formatVideoDuration(entry.durationSec)}
         details={[
-          entry.site,
+          formatAddress(entry.site),
           formatDetails([formatSize(entry.sizeBytes), formatDay(entry.savedAt)]),
         ]}
         removeLabel={t('history.remove')}

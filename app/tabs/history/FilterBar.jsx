@@ -12,7 +12,7 @@ const MAX_SITE_PILLS = 20;
 
 export function FilterBar({ entries, filters, onChange }) {
   const { t } = useTranslation();
-  const { formatQuality } = useFormatters();
+  const { formatAddress, formatQuality } = useFormatters();
   const sites = useMemo(() => listSites(entries).slice(0, MAX_SITE_PILLS), [entries]);
 
   function renderPill(field, value, label) {
@@ -54,7 +54,7 @@ export function FilterBar({ entries, filters, onChange }) {
         />
         {QUALITIES.map((quality) => renderPill('quality', quality, formatQuality({ quality })))}
         <View className="h-6 w-px bg-divider" />
-        {sites.map((site) => renderPill('site', site, site))}
+        {sites.map((site) => renderPill('site', site, formatAddress(site)))}
       </ScrollView>
     </View>
   );

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Panel } from '../../../components/Panel.jsx';
-import { useSession } from '../../appContext.js';
+import { useFormatters, useSession } from '../../appContext.js';
 import { DeletionDialog } from '../../sheets/account/DeletionDialog.jsx';
 import { SignOutDialog } from '../../sheets/account/SignOutDialog.jsx';
 import { useHasAccount } from '../../sheets/account/useHasAccount.js';
@@ -14,10 +14,12 @@ import { useHasAccount } from '../../sheets/account/useHasAccount.js';
 export function AccountCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatAddress } = useFormatters();
   const hasAccount = useHasAccount();
   const email = useSession((session) => session.user?.email);
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
+  const accountNote = email ? formatAddress(email) : t('account.signedInNote');
 
   return (
     <Panel className="gap-4 p-4">
@@ -30,7 +32,7 @@ export function AccountCard() {
             {hasAccount ? t('account.signedIn') : t('account.guest')}
           </AppText>
           <AppText variant="secondary" tone="soft">
-            {hasAccount ? (email ?? t('account.signedInNote')) : t('account.guestNote')}
+            {hasAccount ? accountNote : t('account.guestNote')}
           </AppText>
         </View>
       </View>

@@ -1,3 +1,4 @@
+import { JOB_LIFETIME_MS } from '@stowreel/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,8 @@ import { SettingsRow } from '../../../components/SettingsRow.jsx';
 import { DeletionDialog } from '../../sheets/account/DeletionDialog.jsx';
 import { useHasAccount } from '../../sheets/account/useHasAccount.js';
 import { ServerPageRow } from './ServerPageRow.jsx';
+
+const RETENTION_HOURS = JOB_LIFETIME_MS / (60 * 60 * 1000);
 
 export function PrivacyGroup() {
   const { t } = useTranslation();
@@ -22,8 +25,8 @@ export function PrivacyGroup() {
         />
         <SettingsRow
           icon="server"
-          title={t('settings.serverCopies')}
-          note={t('settings.serverCopiesNote')}
+          title={t('settings.serverCopies', { hours: RETENTION_HOURS })}
+          note={t('settings.serverCopiesNote', { hours: RETENTION_HOURS })}
         />
         <SettingsRow
           icon="smartphone"
