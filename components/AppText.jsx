@@ -26,11 +26,15 @@ const TONE_CLASSES = {
   white: 'text-white',
 };
 
+// These scripts are taller than Latin, and Urdu's Nastaliq style is the tallest.
+const LINE_HEIGHT_CLASSES = { ar: 'leading-relaxed', hi: 'leading-relaxed', ur: 'leading-loose' };
+
 export function AppText({ variant = 'body', tone = 'ink', className, style, ...textProps }) {
-  const { direction } = useTheme();
+  const { direction, language } = useTheme();
+  const lineHeightClass = variant !== 'badge' && LINE_HEIGHT_CLASSES[language];
   return (
     <Text
-      className={clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
+      className={clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone], lineHeightClass, className)}
       style={[{ writingDirection: direction }, style]}
       {...textProps}
     />

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
-import { useTheme } from '../style/ThemeProvider.jsx';
+import { View } from 'react-native';
 import { AppText } from './AppText.jsx';
+import { AppTextInput } from './AppTextInput.jsx';
 import { Icon } from './Icon.jsx';
 
 /** A labelled text input. `trailing` is a control at its end; other props go to the TextInput. */
@@ -15,7 +15,6 @@ export function Field({
   onBlur,
   ...inputProps
 }) {
-  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-accent' : 'border-soft';
 
@@ -37,14 +36,11 @@ export function Field({
         )}
       >
         {icon && <Icon name={icon} size={18} tone="accent" />}
-        <TextInput
+        <AppTextInput
           aria-label={label}
           aria-invalid={isInvalid}
           accessibilityHint={error || undefined}
-          placeholderTextColor={colors.soft}
-          cursorColor={colors.accent}
-          // No line height: it moves single-line input off the vertical center on iOS.
-          className="min-h-[50px] min-w-0 flex-1 rounded-lg px-3 py-2 font-inter text-[16px] text-ink"
+          className="min-h-[50px] rounded-lg"
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           {...inputProps}

@@ -1,7 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import { useTheme } from '../style/ThemeProvider.jsx';
 
-const DIRECTIONAL_NAME = /-(left|right)$|^log-(in|out)$/;
+const DIRECTIONAL_NAME = /-(left|right)$|^log-(in|out)$|^external-link$/;
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 
 /** A decorative Feather icon. `tone` is a palette role. Arrows mirror in right-to-left layouts. */

@@ -1,11 +1,12 @@
 import { vars } from 'nativewind';
 import { createContext, useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createPalette } from './theme.js';
 
 const ThemeContext = createContext(null);
 
-/** Returns `{ scheme, colors, direction }`, for props that a class cannot set. */
+/** Returns `{ scheme, colors, direction, language }`, for props that a class cannot set. */
 export function useTheme() {
   return useContext(ThemeContext);
 }
@@ -22,9 +23,10 @@ export function ThemeScope({ children }) {
 }
 
 export function ThemeProvider({ scheme, accent, direction, children }) {
+  const language = useTranslation().i18n.resolvedLanguage;
   const theme = useMemo(
-    () => ({ scheme, direction, colors: createPalette(scheme, accent) }),
-    [scheme, accent, direction],
+    () => ({ scheme, direction, language, colors: createPalette(scheme, accent) }),
+    [scheme, accent, direction, language],
   );
   return (
     <ThemeContext value={theme}>

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking, RefreshControl } from 'react-native';
+import { Linking, RefreshControl, StyleSheet } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import { createApp } from '../../app/createApp.jsx';
 import { createDeviceServices } from '../../services/createDeviceServices.js';
@@ -39,6 +39,13 @@ const tapControl = (role, name) =>
   performAction(() => {
     fireEvent.press(screen.getByRole(role, { name }));
   });
+
+/** Returns the `direction` style that `element` inherits, which overrides the system's. */
+function getInheritedDirection(element) {
+  return (
+    StyleSheet.flatten(element.props.style)?.direction ?? getInheritedDirection(element.parent)
+  );
+}
 
 async function launchApp() {
   const App = createApp(createDeviceServices());
@@ -162,3 +169,15 @@ test('pulling History down syncs the account', async () => {
   });
   expect(screen.getByText('History is up to date')).toBeOnTheScreen();
 });
+
+test.each([
+  { languageTags: ['he-IL'], acceptLabel: 'I understand', direction: 'ltr' },
+  { languageTags: ['fr-MA', 'ar-MA'], acceptLabel: 'فهمت', direction: 'rtl' },
+])(
+  'a phone set to $languageTags is laid out in the direction of the language shown',
+  async ({ languageTags, acceptLabel, direction }) => {
+    device.languageTags = languageTags;
+    await launchApp();
+    expect(getInheritedDirection(screen.getByText(acceptLabel))).toBe(direction);
+  },
+);

@@ -10,6 +10,7 @@ export function resetDevice() {
   Object.assign(device, {
     apiLevel: 34,
     appState: 'active',
+    languageTags: ['en-US'],
     events: new EventEmitter(),
     deferredCallbacks: [],
 

@@ -47,6 +47,9 @@ export const systemModules = {
     getLinkingURL: () => device.pendingLink,
     clearInitialURL: () => (device.pendingLink = null),
   },
+  ExpoLocalization: {
+    getLocales: () => device.languageTags.map((languageTag) => ({ languageTag })),
+  },
   ExpoSharing: {
     getSharedPayloads: () => device.sharedPayloads,
     clearSharedPayloads: () => (device.sharedPayloads = []),
