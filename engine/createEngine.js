@@ -1,6 +1,7 @@
 import { AppError, cleanLink, extractLink } from '@stowreel/contract';
 import { createNetworkMonitor } from './createNetworkMonitor.js';
 import { createDownloadQueue } from './downloads/createDownloadQueue.js';
+import { assertSameItem } from './downloads/videoFields.js';
 import { createHistoryActions } from './history/createHistoryActions.js';
 import { ignoreFailure } from './ignoreFailure.js';
 import { createAccountActions } from './session/createAccountActions.js';
@@ -89,11 +90,19 @@ export function createEngine({ services, stores, translate }) {
     return session.callApi((token) => services.api.resolveLink({ token, url, item, signal }));
   }
 
+  /** Resolves the video of the history entry `entry` again. */
+  async function analyseEntry(entry) {
+    const videoInfo = await analyseLink(entry.sourceUrl, { item: entry.item });
+    assertSameItem(entry, videoInfo);
+    return videoInfo;
+  }
+
   return {
     start,
     stop,
     acceptNotice,
     analyseLink,
+    analyseEntry,
     downloads: queue.actions,
     account,
     history,

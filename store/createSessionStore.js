@@ -2,6 +2,7 @@ import { quotaSchema, serverConfigSchema, timestampSchema, userSchema } from '@s
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createSingleRecordStore } from './createSingleRecordStore.js';
+import { isQuotaSyncedToday } from './selectors.js';
 
 const recordSchema = z.object({
   user: userSchema.nullable().catch(null),
@@ -9,6 +10,8 @@ const recordSchema = z.object({
   lastQuotaSync: timestampSchema.nullable().catch(null),
   serverConfig: serverConfigSchema.nullable().catch(null),
   sessionExpired: z.boolean().catch(false),
+  // The current user chose not to add the history entries of other accounts.
+  hasDeclinedForeignEntries: z.boolean().catch(false),
 });
 
 /** What the server and the device last reported. Tokens are in the keychain, never here. */
@@ -20,19 +23,24 @@ export function createSessionStore({ storage, clock }) {
     isMetered: false,
     galleryPermission: 'undetermined',
 
-    recordProfile: ({ user, quota }) => update({ user, quota, lastQuotaSync: getTimestamp() }),
+    recordProfile({ user, quota }) {
+      if (user.id !== get().user?.id) update({ hasDeclinedForeignEntries: false });
+      update({ user, quota, lastQuotaSync: getTimestamp() });
+    },
     recordUser(user) {
       if (!shallow(user, get().user)) update({ user });
     },
     recordQuota(quota) {
       // Every job poll repeats the quota, and a progress tick must not write to storage.
-      if (!shallow(quota, get().quota)) update({ quota, lastQuotaSync: getTimestamp() });
+      const isRepeated =
+        shallow(quota, get().quota) && isQuotaSyncedToday(get().lastQuotaSync, clock.now());
+      if (!isRepeated) update({ quota, lastQuotaSync: getTimestamp() });
     },
-    markQuotaSynced: () => update({ lastQuotaSync: getTimestamp() }),
     recordServerConfig: (serverConfig) => update({ serverConfig }),
     recordNetworkState: ({ isOnline, isMetered }) => update({ isOnline, isMetered }),
     recordGalleryPermission: (galleryPermission) => update({ galleryPermission }),
     markSessionExpired: () => update({ user: null, sessionExpired: true }),
     dismissSessionExpired: () => update({ sessionExpired: false }),
+    declineForeignEntries: () => update({ hasDeclinedForeignEntries: true }),
   }));
 }

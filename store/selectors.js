@@ -1,4 +1,4 @@
-import { DAILY_DOWNLOAD_LIMIT, getQuotaResetTime } from '@stowreel/contract';
+import { DAILY_DOWNLOAD_LIMIT, getQuotaDay, getQuotaResetTime } from '@stowreel/contract';
 
 const ACTIVE_STATES = ['preparing', 'transferring', 'saving'];
 const CANCELLABLE_STATES = ['queued', 'preparing', 'transferring'];
@@ -12,6 +12,10 @@ export function isActiveDownload({ state }) {
 
 export function isUnfinishedDownload(download) {
   return download.state === 'queued' || isActiveDownload(download);
+}
+
+export function isFailedDownload({ state }) {
+  return state === 'failed';
 }
 
 export function isFinalDownload({ state }) {
@@ -28,7 +32,7 @@ export function hasPermanentError({ errorCode }) {
 }
 
 export function canRetryDownload(download) {
-  return download.state === 'failed' && !hasPermanentError(download);
+  return isFailedDownload(download) && !hasPermanentError(download);
 }
 
 /** `serverJobId` is stored before the job is requested; `tempFileUrl` comes with the reply. */
@@ -44,15 +48,22 @@ export function countUnfinishedDownloads(downloads) {
   return downloads.filter(isUnfinishedDownload).length;
 }
 
-function getCurrentQuota(quota, nowMs) {
-  if (quota && nowMs < Date.parse(quota.resetsAt)) return quota;
+export function isQuotaSyncedToday(lastQuotaSync, nowMs) {
+  return Boolean(lastQuotaSync) && getQuotaDay(Date.parse(lastQuotaSync)) === getQuotaDay(nowMs);
+}
+
+function getCurrentQuota({ quota, lastQuotaSync, nowMs }) {
+  // A clock that runs ahead is already past `resetsAt` when the quota arrives.
+  const isCurrent =
+    quota && (nowMs < Date.parse(quota.resetsAt) || isQuotaSyncedToday(lastQuotaSync, nowMs));
+  if (isCurrent) return quota;
   const limit = quota?.limit ?? DAILY_DOWNLOAD_LIMIT;
   return { limit, remaining: limit, resetsAt: getQuotaResetTime(nowMs) };
 }
 
 /** Returns the cached `quota` as of `nowMs`, less the `downloads` that are not counted yet. */
-export function getAvailableQuota({ quota, downloads, nowMs }) {
-  const currentQuota = getCurrentQuota(quota, nowMs);
+export function getAvailableQuota({ quota, lastQuotaSync, downloads, nowMs }) {
+  const currentQuota = getCurrentQuota({ quota, lastQuotaSync, nowMs });
   const reservedCount = downloads.filter(
     (download) => isUnfinishedDownload(download) && !hasConfirmedJob(download),
   ).length;

@@ -1,6 +1,4 @@
-import { canCancelDownload, canRetryDownload } from '../../store/selectors.js';
-
-const isFailedDownload = ({ state }) => state === 'failed';
+import { canCancelDownload, canRetryDownload, isFailedDownload } from '../../store/selectors.js';
 
 /** A tap can arrive after the state has changed, so an action that no longer applies is ignored. */
 export function createDownloadActions({ stores, permissions }) {

@@ -26,8 +26,10 @@ export function createEnqueueActions({ services, stores, permissions, downloadAc
   }
 
   function assertQuota(requiredCount) {
+    const { quota, lastQuotaSync } = stores.session.getState();
     const { remaining } = getAvailableQuota({
-      quota: stores.session.getState().quota,
+      quota,
+      lastQuotaSync,
       downloads: getDownloads(),
       nowMs: services.clock.now(),
     });

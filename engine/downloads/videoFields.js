@@ -38,6 +38,14 @@ export function getPageItemFields(videoInfo, itemNumber, quality) {
   return { ...items.find(({ item }) => item === itemNumber), sourceUrl, site, quality };
 }
 
+/** After a playlist is reordered, the same `item` resolves to another video. */
+export function assertSameItem({ item, videoKey }, videoInfo) {
+  if (item === null || videoKey === null || videoKey === videoInfo.videoKey) return;
+  throw new AppError('unsupported_site', `Item ${item} has another videoKey now.`, {
+    reason: 'not_found',
+  });
+}
+
 export function isSameVideo(left, right) {
   if (left.videoKey && right.videoKey) return left.videoKey === right.videoKey;
   return left.sourceUrl === right.sourceUrl && left.item === right.item;

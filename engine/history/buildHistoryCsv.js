@@ -24,6 +24,9 @@ export function buildHistoryCsv(entries, columnLabels) {
     data: entries.map((entry) => Object.values(CELL_READERS).map((readCell) => readCell(entry))),
   };
   // Quoting all text also protects a title in spreadsheets that split cells at semicolons.
-  const quotes = (value) => typeof value === 'string';
-  return BYTE_ORDER_MARK + Papa.unparse(table, { quotes, escapeFormulae: FORMULA_START });
+  const shouldQuoteCell = (value) => typeof value === 'string';
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse(table, { quotes: shouldQuoteCell, escapeFormulae: FORMULA_START })
+  );
 }

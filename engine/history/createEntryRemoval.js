@@ -14,7 +14,7 @@ export function createEntryRemoval({ services, stores, undoTimeoutMs = DEFAULT_U
     clearTimeout(undoTimer);
     const { pendingRemovalId, commitRemoval } = stores.history.getState();
     if (pendingRemovalId && (await commitRemoval())) {
-      // A leftover picture is harmless, and the deletion itself is already stored.
+      // An orphaned thumbnail is harmless, and the deletion itself is already stored.
       await ignoreFailure(services.thumbnails.deleteThumbnail(pendingRemovalId));
     }
   }

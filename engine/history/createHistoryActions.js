@@ -23,7 +23,7 @@ export function createHistoryActions({ services, stores, undoTimeoutMs }) {
     return ignoreFailure(stores.history.getState().load());
   }
 
-  /** Returns null until sync has fetched the picture, so that no view caches a failed load. */
+  /** Returns null until sync has fetched the file, so that no view caches a failed load. */
   function getThumbnailUri({ id, pendingThumbnail }) {
     return pendingThumbnail === 'download' ? null : services.thumbnails.getThumbnailUri(id);
   }
@@ -57,7 +57,7 @@ export function createHistoryActions({ services, stores, undoTimeoutMs }) {
 
   /** Removes this phone's copy. The account's history and the gallery files stay. */
   async function clearLocalHistory() {
-    // Records under an unreadable key are removed too; only their pictures cannot be found.
+    // Records under an unreadable key are removed too; only their thumbnails cannot be found.
     await retryLoad();
     await removal.commitPendingRemoval();
     const { entries, clearRecords } = stores.history.getState();

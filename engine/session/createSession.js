@@ -63,9 +63,7 @@ export function createSession({ services, stores, networkMonitor }) {
   function refreshProfile() {
     return callApi(async (token) => {
       const profile = await services.api.getProfile({ token });
-      const { recordUser, markQuotaSynced } = stores.session.getState();
-      if (authenticator.isCurrentToken(token)) recordUser(profile.user);
-      markQuotaSynced();
+      if (authenticator.isCurrentToken(token)) stores.session.getState().recordUser(profile.user);
       return profile;
     });
   }

@@ -1,7 +1,7 @@
+import { isForeignRecord } from '../../store/accountSelectors.js';
 import { ignoreFailure } from '../ignoreFailure.js';
 import { createSyncScope } from './createSyncScope.js';
 import { createSyncTask } from './createSyncTask.js';
-import { isForeignRecord } from './mergeRemoteEntry.js';
 import { pullChanges } from './pullChanges.js';
 import { hasChangesToPush, pushChanges } from './pushChanges.js';
 import { syncThumbnails } from './syncThumbnails.js';

@@ -1,8 +1,5 @@
+import { getAccountId } from '../../store/accountSelectors.js';
 import { createAccountSync } from './createAccountSync.js';
-
-function getAccountId({ user }) {
-  return user && !user.isAnonymous ? user.id : null;
-}
 
 /** Decides when history syncs, and for which account. For a guest, every method does nothing. */
 export function createHistorySync({ services, stores, session }) {

@@ -1,9 +1,6 @@
 import { shouldReplaceEntry } from '@stowreel/contract';
 import { shallow } from 'zustand/vanilla/shallow';
-
-export function isForeignRecord(record, accountId) {
-  return record.accountId !== null && record.accountId !== accountId;
-}
+import { isForeignRecord } from '../../store/accountSelectors.js';
 
 function mergeThumbnailState({ thumbnailUrl = null, pendingThumbnail = null } = {}, entry) {
   const isAlreadySynced = thumbnailUrl && !pendingThumbnail;

@@ -43,7 +43,7 @@ function listUploads(scope) {
   return uploads;
 }
 
-/** Returns the server's winners. A rejected batch is bisected until the bad record is alone. */
+/** Returns the entries as the server stored them. A rejected batch is bisected to its bad record. */
 async function pushBatch(scope, uploads) {
   const entries = uploads.map(({ change }) => change);
   try {
@@ -66,13 +66,13 @@ async function pushBatch(scope, uploads) {
 export async function pushChanges(scope) {
   await claimNewEntries(scope);
   const uploads = listUploads(scope);
-  const winners = [];
+  const remoteEntries = [];
   try {
     for (let index = 0; index < uploads.length; index += MAX_HISTORY_BATCH_ENTRIES) {
       const batch = uploads.slice(index, index + MAX_HISTORY_BATCH_ENTRIES);
-      winners.push(...(await pushBatch(scope, batch)));
+      remoteEntries.push(...(await pushBatch(scope, batch)));
     }
   } finally {
-    await storeRemoteEntries(scope, winners);
+    await storeRemoteEntries(scope, remoteEntries);
   }
 }

@@ -64,6 +64,5 @@ export function createAndroidBackground({ notificationColor }) {
     startWork: (notice) => serviceMutex.runExclusive(() => startService(notice)),
     updateWork: (progress) => serviceMutex.runExclusive(() => updateService(progress)),
     stopWork: () => serviceMutex.runExclusive(stopService),
-    runWithBackgroundTime: (task) => task(),
   };
 }

@@ -3,14 +3,15 @@ import axios from 'axios';
 
 const ERROR_CODES_BY_STATUS = { 401: 'unauthorized', 404: 'not_found' };
 
-/** Returns the picture at `url` as bytes. */
+/** Returns the image at `url` as bytes. */
 export async function fetchThumbnail({ url, headers }) {
   try {
     const options = { headers, responseType: 'arraybuffer', timeout: API_TIMEOUT_MS };
     return new Uint8Array((await axios.get(url, options)).data);
-  } catch (cause) {
-    const status = cause.response?.status;
+  } catch (axiosError) {
+    // `axiosError` is not kept as the cause: its config holds `headers` and the signed `url`.
+    const status = axiosError.response?.status;
     const code = status ? (ERROR_CODES_BY_STATUS[status] ?? 'server_error') : 'network';
-    throw new AppError(code, 'The thumbnail request failed.', { status, cause });
+    throw new AppError(code, 'The thumbnail request failed.', { status });
   }
 }

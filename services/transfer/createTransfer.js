@@ -47,12 +47,11 @@ export function createTransfer() {
   }
 
   async function downloadFile({ downloadId, url, signal, onProgress }) {
-    if (signal.aborted)
-      throw new AppError('network', 'The signal was aborted before the transfer.');
+    if (signal.aborted) throw new AppError('network', 'signal was aborted before the transfer.');
     let expectedBytes = 0;
     function reportProgress({ bytesWritten, totalBytes }) {
       expectedBytes = totalBytes;
-      onProgress({ bytesDone: bytesWritten, totalBytes });
+      onProgress({ bytesDone: bytesWritten });
     }
 
     try {

@@ -13,7 +13,7 @@ import { expect, test } from './support/fixtures.js';
 import { seedHistory } from './support/historySeeds.js';
 import {
   expectHistoryTitles,
-  expectLoadedPictureCount,
+  expectLoadedThumbnailCount,
   getButton,
   getScreenText,
 } from './support/historySteps.js';
@@ -47,7 +47,7 @@ test('Acceptance 9: Guest with 3 history entries creates an account, and a secon
     secondPhone.page,
     slugs.toReversed().map((slug) => VIDEOS[slug].title),
   );
-  await expectLoadedPictureCount(secondPhone.page, 3);
+  await expectLoadedThumbnailCount(secondPhone.page, 3);
 });
 
 test('sign-out warns about an unfinished download and cancels it', async ({

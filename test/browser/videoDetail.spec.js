@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures.js';
 import { seedHistory } from './support/historySeeds.js';
 import {
   expectHistoryTitles,
-  expectLoadedPictureCount,
+  expectLoadedThumbnailCount,
   getButton,
   openVideoDetail,
 } from './support/historySteps.js';
@@ -18,7 +18,7 @@ test.describe('a video saved on this phone', () => {
   test('is listed with its picture and plays while offline', async ({ phone, page }) => {
     await phone.setOffline(true);
     await phone.openTab('History');
-    await expectLoadedPictureCount(page, 1);
+    await expectLoadedThumbnailCount(page, 1);
     await openVideoDetail(phone, title);
     await getButton(page, 'Play').click();
     await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);

@@ -13,8 +13,8 @@ describe('transfer', () => {
   test('reports progress up to the size of the file', async () => {
     const onProgress = jest.fn();
     await runTransfer({ onProgress });
-    expect(onProgress).toHaveBeenNthCalledWith(1, { bytesDone: 500, totalBytes: 1200 });
-    expect(onProgress).toHaveBeenLastCalledWith({ bytesDone: 1200, totalBytes: 1200 });
+    expect(onProgress).toHaveBeenNthCalledWith(1, { bytesDone: 500 });
+    expect(onProgress).toHaveBeenLastCalledWith({ bytesDone: 1200 });
   });
 
   test('rejects and stops receiving on abort', async () => {
@@ -87,16 +87,21 @@ describe('thumbnails', () => {
     return outcome;
   }
 
-  test('stores a picture at the URI that it reports', async () => {
+  test('stores a thumbnail at the URI that it reports', async () => {
     await downloadThumbnail();
     const path = thumbnails.getThumbnailUri('entry-1').replace('file://', '');
     expect(device.files.get(path)).toEqual(Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
   });
 
-  test('reads a deleted picture as null', async () => {
+  test('reads a deleted thumbnail as null', async () => {
     await downloadThumbnail();
     await thumbnails.deleteThumbnail('entry-1');
     expect(await thumbnails.readThumbnail('entry-1')).toBeNull();
+  });
+
+  test('keeps the request, and so its token, out of an error', async () => {
+    server.handleRequest = async () => ({ status: 500 });
+    expect((await downloadThumbnail()).cause).toBeUndefined();
   });
 
   test.each([

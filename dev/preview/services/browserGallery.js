@@ -38,9 +38,7 @@ export const browserGallery = {
   async findSavedVideo({ fileName, sizeBytes, since }) {
     const savedVideo = (await listGalleryVideos()).findLast(
       (video) =>
-        video.fileName === fileName &&
-        video.sizeBytes === sizeBytes &&
-        video.savedAtMs >= new Date(since).getTime(),
+        video.fileName === fileName && video.sizeBytes === sizeBytes && video.savedAtMs >= since,
     );
     return savedVideo?.assetId ?? null;
   },

@@ -35,11 +35,10 @@ async function fetchRemainingBytes({ downloadId, url, signal, onProgress }) {
   }
   if (!response.ok) throw createStatusError(response.status);
 
-  const totalBytes = bytesDone + Number(response.headers.get('Content-Length'));
   for await (const chunk of response.body) {
     await set([downloadId, bytesDone], new Blob([chunk]), chunkStore);
     bytesDone += chunk.length;
-    onProgress({ bytesDone, totalBytes });
+    onProgress({ bytesDone });
   }
 }
 

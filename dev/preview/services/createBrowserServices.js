@@ -21,7 +21,7 @@ import { saveBlobAsFile } from './saveBlobAsFile.js';
 
 const CREDENTIALS_KEY = 'preview.credentials';
 
-const doNothing = async () => {};
+const noop = async () => {};
 
 const secrets = {
   readCredentials: async () => JSON.parse(localStorage.getItem(CREDENTIALS_KEY)),
@@ -32,10 +32,9 @@ const secrets = {
 // A browser tab keeps running when hidden, so there is no service to start.
 const background = {
   showsProgress: true,
-  startWork: doNothing,
-  updateWork: doNothing,
-  stopWork: doNothing,
-  runWithBackgroundTime: (task) => task(),
+  startWork: noop,
+  updateWork: noop,
+  stopWork: noop,
 };
 
 const links = {
@@ -81,13 +80,13 @@ export async function createBrowserServices({ apiUrl, issuerUrl }) {
     thumbnails: await loadBrowserThumbnails(),
     background,
     notifications: {
-      requestPermission: doNothing,
-      postNotice: doNothing,
-      dismissNotice: doNothing,
+      requestPermission: noop,
+      postNotice: noop,
+      dismissNotice: noop,
     },
     incoming: browserIncoming,
     clipboard,
-    haptics: { signalSelection: doNothing, signalSuccess: doNothing },
+    haptics: { signalSelection: noop, signalSuccess: noop },
     links,
     files,
     signIn: createBrowserSignIn(issuerUrl),

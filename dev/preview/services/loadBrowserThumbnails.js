@@ -4,7 +4,7 @@ import { fetchThumbnail } from '../../../services/thumbnails/fetchThumbnail.js';
 // Fails to load as an image, like the path of an absent file on a phone.
 const ABSENT_FILE_URI = 'data:,';
 
-/** `getThumbnailUri` is synchronous, so every stored picture gets its object URL in advance. */
+/** `getThumbnailUri` is synchronous, so every thumbnail gets its object URL in advance. */
 export async function loadBrowserThumbnails() {
   const thumbnailStore = createStore('stowreel-thumbnails', 'thumbnails');
   const storedThumbnails = await entries(thumbnailStore);

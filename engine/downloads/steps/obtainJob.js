@@ -1,6 +1,5 @@
-import { AppError } from '@stowreel/contract';
 import { hasPermanentError } from '../../../store/selectors.js';
-import { getVideoFields } from '../videoFields.js';
+import { assertSameItem, getVideoFields } from '../videoFields.js';
 import { assertSpaceForNewJob } from './freeSpace.js';
 import { fetchJob } from './jobStatus.js';
 import { callApiWithRetries } from './retries.js';
@@ -14,12 +13,7 @@ async function resolveVideo(task) {
   const { sourceUrl: url, item, videoKey, quality } = task.getDownload();
   const parameters = { url, item, signal: task.signal };
   const videoInfo = await callApiWithRetries(task, task.services.api.resolveLink, parameters);
-  // After a playlist is reordered, the same item number means another video.
-  if (item !== null && videoKey !== null && videoKey !== videoInfo.videoKey) {
-    throw new AppError('unsupported_site', `Item ${item} has another videoKey now.`, {
-      reason: 'not_found',
-    });
-  }
+  assertSameItem({ item, videoKey }, videoInfo);
   task.updateDownload(getVideoFields(videoInfo, quality));
 }
 

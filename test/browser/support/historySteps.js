@@ -28,12 +28,12 @@ export async function expectHistoryTitles(page, expectedTitles) {
     .toEqual(expectedTitles.map((title) => expect.stringContaining(title)));
 }
 
-export async function expectLoadedPictureCount(page, expectedCount) {
-  const countPictures = () =>
+export async function expectLoadedThumbnailCount(page, expectedCount) {
+  const countThumbnails = () =>
     getHistoryRows(page)
       .locator('img')
       .evaluateAll((images) => images.filter((image) => image.naturalWidth > 0).length);
-  await expect.poll(countPictures).toBe(expectedCount);
+  await expect.poll(countThumbnails).toBe(expectedCount);
 }
 
 /** Drags `row` horizontally by `distance` pixels from its center. */

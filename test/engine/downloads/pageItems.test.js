@@ -63,3 +63,12 @@ test('an item number that now means another video fails instead of saving it', a
   assert.equal(phone.getDownload(id).errorReason, 'not_found');
   assert.equal(phone.getUsageCount(), 0);
 });
+
+test('Save again refuses an item number that now means another video', async (t) => {
+  const phone = await startPhone(t);
+  const [id] = await enqueuePlaylistItems(phone, [2]);
+  await advanceUntilState(phone, id, 'done');
+  editResolveReplies(phone, (videoInfo) => Object.assign(videoInfo, { videoKey: 'another' }));
+  const analysis = phone.engine.analyseEntry(phone.getHistoryEntries()[0]);
+  await assert.rejects(phone.clock.advanceUntilSettled(analysis), { reason: 'not_found' });
+});

@@ -35,7 +35,7 @@ export function createMemoryTransfer({ device, appProcess, backend, connection }
       file.length = Math.min(body.length, file.length + CHUNK_BYTES);
       file.isCorrupt ||= file.version !== version;
       partialFiles.set(downloadId, file);
-      if (appProcess.isRunning()) onProgress({ bytesDone: file.length, totalBytes: body.length });
+      if (appProcess.isRunning()) onProgress({ bytesDone: file.length });
     }
     return file;
   }
