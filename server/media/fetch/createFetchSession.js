@@ -46,13 +46,13 @@ export function createFetchSession({ network, limits, directory, signal }) {
     }
   }
 
-  async function requestPiece({ resource, byteRange, handleResponse }, filePath) {
+  async function requestPiece({ resource, byteRange, handleResponse, ...options }, filePath) {
     const headers = { ...resource.headers, ...buildRangeHeader(byteRange) };
     const response = await network.request({ ...resource, headers, signal });
     try {
       if (response.statusCode >= 300) throw createResponseError(response);
       const stages = handleResponse(response);
-      await saveResponse({ response, stages, filePath, limits, countBytes });
+      await saveResponse({ ...options, response, stages, filePath, limits, countBytes });
     } catch (error) {
       discardBody(response);
       throw error;
@@ -78,7 +78,8 @@ export function createFetchSession({ network, limits, directory, signal }) {
    * retries. Resolves to `{ filePath }` plus the result of `inspectFile(filePath)`.
    *
    * `handleResponse(response)` validates the headers and returns pipeline stages for the body.
-   * `position` (0 to 1) is where the piece plays.
+   * `position` (0 to 1) is where the piece plays. `onProgress` receives the fraction received of
+   * the response's length, or else of `expectedBytes`.
    */
   function fetchPiece({ position, inspectFile, ...request }) {
     const filePath = createFilePath();

@@ -37,13 +37,13 @@ export function createSegmentFetcher({ session, headers, cookies }) {
     return keysByUrl.get(url);
   }
 
-  return async function fetchSegment({ url, byteRange, key, durationSec }, { position, onHead }) {
+  return async function fetchSegment({ url, byteRange, key, durationSec }, { onHead, ...options }) {
     try {
       const keyBytes = key && (await getKey(key.url));
       return await session.fetchPiece({
+        ...options,
         resource: { url, headers, cookies },
         byteRange,
-        position,
         handleResponse: (response) => [
           ...(byteRange ? [createRangeStage(response, byteRange)] : []),
           ...(key ? [createDecryptionStage(keyBytes, key.iv)] : []),

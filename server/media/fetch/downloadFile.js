@@ -6,6 +6,7 @@ import { readFileRange } from '../tools/readFileRange.js';
 import { assertContentRange, createRangeFilter, parseContentRange } from './byteRanges.js';
 import { MAX_CONNECTIONS, PIECE_WINDOW } from './createConnectionQueue.js';
 import { createHeadTap } from './createHeadTap.js';
+import { createPieceProgress } from './createPieceProgress.js';
 
 const MIN_PIECE_BYTES = 256 * 1024;
 const MAX_PIECE_BYTES = 2 * 1024 ** 2;
@@ -37,43 +38,34 @@ function assertSameVersion(response, firstResponse) {
   if (version !== firstVersion) throw new StopRetryingError(createChangedError());
 }
 
-function createProgressStage(totalBytes, onProgress) {
-  return async function* reportProgress(chunks) {
-    let byteCount = 0;
-    for await (const chunk of chunks) {
-      byteCount += chunk.length;
-      if (totalBytes) onProgress(byteCount / totalBytes);
-      yield chunk;
-    }
-  };
-}
-
 /** The stages for the response to the first request, which is a range or else the whole file. */
-function createFirstPieceStages({ session, byteRange, response, expectedBytes, onProgress }) {
+function createFirstPieceStages({ session, byteRange, response }) {
   const totalBytes = parseContentRange(response)?.totalBytes;
   const contentLength = Number(response.headers['content-length']);
   session.assertWithinByteLimit(totalBytes ?? contentLength);
-  if (response.statusCode !== 206) {
-    return [createProgressStage(contentLength || expectedBytes, onProgress)];
-  }
+  if (response.statusCode !== 206) return [];
   const expectedRange = { offset: 0, length: Math.min(byteRange?.length ?? Infinity, totalBytes) };
   assertContentRange(response, expectedRange);
   return [createRangeFilter(expectedRange)];
 }
 
 /** Resolves as soon as the response headers arrive, so that the other ranges can start. */
-function startFirstPiece(options) {
-  const { session, stream, byteRange, onHead } = options;
+function startFirstPiece({ session, stream, byteRange, expectedBytes, onHead, trackPiece }) {
   return new Promise((resolve, reject) => {
     let firstResponse;
+    let onProgress;
     const pendingPiece = session.fetchPiece({
       resource: stream,
       byteRange,
       position: 0,
+      expectedBytes,
+      onProgress: (fraction) => onProgress(fraction),
       handleResponse(response) {
-        const stages = createFirstPieceStages({ ...options, response });
+        const stages = createFirstPieceStages({ session, byteRange, response });
         firstResponse ??= response;
         assertSameVersion(response, firstResponse);
+        const range = parseContentRange(response);
+        onProgress ??= trackPiece(range ? range.length / range.totalBytes : 1);
         resolve({ firstResponse, pendingPiece });
         return [...stages, createHeadTap(onHead)];
       },
@@ -82,12 +74,14 @@ function startFirstPiece(options) {
   });
 }
 
-function fetchRange({ session, firstResponse, byteRange }) {
+function fetchRange({ session, firstResponse, byteRange, onProgress }) {
   const { url, requestHeaders, cookies } = firstResponse;
   return session.fetchPiece({
     resource: { url, headers: requestHeaders, cookies },
     byteRange,
     position: byteRange.offset / parseContentRange(firstResponse).totalBytes,
+    expectedBytes: byteRange.length,
+    onProgress,
     handleResponse(response) {
       assertSameVersion(response, firstResponse);
       assertContentRange(response, byteRange);
@@ -108,10 +102,12 @@ async function assertFirstRangeUnchanged({ session, firstResponse, file }) {
 
 /** Downloads a single file into `file`: in parallel ranges, or in one request if it has to. */
 export async function downloadFile(options) {
-  const { session, stream, file, usesRanges, onProgress } = options;
+  const { session, stream, file, usesRanges } = options;
+  const trackPiece = createPieceProgress(options.onProgress);
   const maxPieceBytes = Math.min(stream.chunkSizeBytes || Infinity, MAX_PIECE_BYTES);
   const { firstResponse, pendingPiece } = await startFirstPiece({
     ...options,
+    trackPiece,
     byteRange: usesRanges ? { offset: 0, length: Math.min(MIN_PIECE_BYTES, maxPieceBytes) } : null,
   });
   const firstRange = parseContentRange(firstResponse);
@@ -122,13 +118,13 @@ export async function downloadFile(options) {
 
   const { length: start, totalBytes } = firstRange;
   const byteRanges = [firstRange, ...splitIntoRanges({ start, totalBytes, maxPieceBytes })];
-  const getPiece = (byteRange) =>
-    byteRange === firstRange ? pendingPiece : fetchRange({ session, firstResponse, byteRange });
-  let appendedCount = 0;
+  function getPiece(byteRange) {
+    if (byteRange === firstRange) return pendingPiece;
+    const onProgress = trackPiece(byteRange.length / totalBytes);
+    return fetchRange({ session, firstResponse, byteRange, onProgress });
+  }
   for await (const piece of pMapIterable(byteRanges, getPiece, PIECE_WINDOW)) {
     await file.appendPiece(piece.filePath);
-    appendedCount += 1;
-    onProgress(appendedCount / byteRanges.length);
   }
   if (byteRanges.length > 1 && !getValidator(firstResponse)) {
     await assertFirstRangeUnchanged({ session, firstResponse, file });

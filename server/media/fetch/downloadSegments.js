@@ -1,5 +1,6 @@
 import { pMapIterable } from 'p-map';
 import { PIECE_WINDOW } from './createConnectionQueue.js';
+import { createPieceProgress } from './createPieceProgress.js';
 import { createSegmentFetcher } from './createSegmentFetcher.js';
 import { GrowingFile } from './GrowingFile.js';
 import { listSegments } from './listSegments.js';
@@ -15,28 +16,40 @@ function createHeadListeners(segments, onHead) {
 }
 
 /** Downloads an HLS or DASH stream: the first period into `file`, each other into its own file. */
-export async function downloadSegments({ session, stream, file, onHead, onProgress }) {
+export async function downloadSegments({
+  session,
+  stream,
+  file,
+  expectedBytes,
+  onHead,
+  onProgress,
+}) {
   const { segments, cookies } = await listSegments({ session, stream });
   const fetchSegment = createSegmentFetcher({ session, headers: stream.headers, cookies });
+  const trackPiece = createPieceProgress(onProgress);
   const isSinglePeriod = !segments.some((segment) => segment.startsNewPeriod);
   const headListeners = isSinglePeriod ? createHeadListeners(segments, onHead) : [];
 
   async function fetchPiece(segment, index) {
-    const options = { position: index / segments.length, onHead: headListeners[index] };
-    return { segment, index, piece: await fetchSegment(segment, options) };
+    const options = {
+      position: index / segments.length,
+      onHead: headListeners[index],
+      expectedBytes: expectedBytes / segments.length,
+      onProgress: trackPiece(1 / segments.length),
+    };
+    return { segment, piece: await fetchSegment(segment, options) };
   }
 
   const periodFiles = [file];
   const videoParameterSets = new Set();
   let previousPiece = null;
-  for await (const { segment, index, piece } of pMapIterable(segments, fetchPiece, PIECE_WINDOW)) {
+  for await (const { segment, piece } of pMapIterable(segments, fetchPiece, PIECE_WINDOW)) {
     if (segment.startsNewPeriod) periodFiles.push(new GrowingFile(session.createFilePath()));
     else if (previousPiece?.container && piece.container)
       assertSegmentFollows(previousPiece, piece);
     await periodFiles.at(-1).appendPiece(piece.filePath);
     if (piece.videoParameters) videoParameterSets.add(piece.videoParameters);
     previousPiece = piece;
-    onProgress((index + 1) / segments.length);
   }
 
   return {

@@ -15,7 +15,9 @@ function convertBodyError(error) {
 }
 
 /** Writes the response body to `filePath` through the pipeline `stages`. */
-export async function saveResponse({ response, stages, filePath, limits, countBytes }) {
+export async function saveResponse({ response, stages, filePath, limits, ...options }) {
+  const { countBytes, expectedBytes, onProgress } = options;
+  const totalBytes = Number(response.headers['content-length']) || expectedBytes;
   let byteCount = 0;
   const stopWatching = watchThroughput({
     limits,
@@ -28,6 +30,7 @@ export async function saveResponse({ response, stages, filePath, limits, countBy
       for await (const chunk of response.body) {
         byteCount += chunk.length;
         countBytes(chunk.length);
+        if (totalBytes) onProgress?.(Math.min(byteCount / totalBytes, 1));
         yield chunk;
       }
     } catch (error) {
@@ -38,6 +41,7 @@ export async function saveResponse({ response, stages, filePath, limits, countBy
   try {
     const file = createWriteStream(filePath, { highWaterMark: WRITE_BUFFER_BYTES });
     await pipeline(readBody, ...stages, file);
+    onProgress?.(1);
   } finally {
     stopWatching();
   }

@@ -1,5 +1,5 @@
 // Positions the source's tracks on the output's timeline.
-import { buildInputArguments } from '../tools/runFfmpeg.js';
+import { buildInputArguments, INPUT_QUEUE_ARGUMENTS } from '../tools/runFfmpeg.js';
 
 // Separate streams that start further apart than this count from different origins.
 const MAX_START_DIFFERENCE_SEC = 5;
@@ -57,8 +57,7 @@ export function getOutputStartTimes(source) {
 
 function openInput(input, index) {
   const location = input.filePath ?? `pipe:${FIRST_PIPE_DESCRIPTOR + index}`;
-  // With the default queue of 8 packets, ffmpeg mostly sleeps when it reads two pipes.
-  return ['-thread_queue_size', '4096', ...buildInputArguments(location)];
+  return [...INPUT_QUEUE_ARGUMENTS, ...buildInputArguments(location)];
 }
 
 /** The ffmpeg arguments that select both tracks, in sync, with the video at `videoStartSec`. */

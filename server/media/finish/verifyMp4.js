@@ -58,19 +58,30 @@ const CHECKS = {
   location: ({ structure }) => !structure.hasLocation,
 };
 
-/**
- * Checks that the file is gallery-safe and matches its `source`, `tags` and known durations.
- * Resolves to the names of the `failedChecks`, the file's `sizeBytes` and its probe, `output`.
- */
-export async function verifyMp4({ filePath, signal, ...expectations }) {
-  const [{ size: sizeBytes }, output, structure, frameSizes] = await Promise.all([
+async function inspectFile({ filePath, fileWritten, signal }) {
+  const listedDurations = await fileWritten;
+  const [{ size: sizeBytes }, output, structure] = await Promise.all([
     stat(filePath),
     probeMedia({ filePath, signal }),
     inspectMp4Structure({ filePath, signal }),
-    decodeBothEnds({ filePath, signal }),
   ]);
+  return { ...listedDurations, sizeBytes, output, structure };
+}
+
+/**
+ * Checks that the file is gallery-safe and matches its `source` and `tags`. `fileWritten` resolves
+ * when the file is complete, to any `manifestDurationSec` and `describedDurationSec`.
+ * Resolves to the names of the `failedChecks`, the file's `sizeBytes` and its probe, `output`.
+ */
+export async function verifyMp4({ source, tags, ...options }) {
+  const tasks = [inspectFile(options), decodeBothEnds(options)];
+  // A failure of one task must not return while the other's process is running.
+  await Promise.allSettled(tasks);
+  const [fileFacts, frameSizes] = await Promise.all(tasks);
+
+  const { sizeBytes, output } = fileFacts;
   if (!output?.video) return { failedChecks: ['videoTrack'], sizeBytes, output };
-  const facts = { ...expectations, sizeBytes, output, structure, frameSizes };
+  const facts = { ...fileFacts, source, tags, frameSizes };
   const failedChecks = Object.keys(CHECKS).filter((name) => !CHECKS[name](facts));
   return { failedChecks, sizeBytes, output };
 }

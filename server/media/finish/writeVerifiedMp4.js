@@ -18,10 +18,12 @@ async function writeAndVerify({ job, source, encoding, durationSec }) {
   const { tags, outputPath, signal, conversionLane, onProgress } = job;
   const onOutputTime = (seconds) => durationSec && onProgress(seconds / durationSec);
   const write = () => writeMp4({ source, encoding, tags, outputPath, signal, onOutputTime });
-  await (encoding.videoBitrate ? conversionLane.runConversion(write, signal) : write());
+  const writing = encoding.videoBitrate ? conversionLane.runConversion(write, signal) : write();
+  // Verification starts its decoder in advance, which a job that waits for the lane must not do.
+  if (encoding.videoBitrate) await writing;
 
-  const durations = await getListedDurations(job);
-  const result = await verifyMp4({ filePath: outputPath, source, tags, ...durations, signal });
+  const fileWritten = writing.then(() => getListedDurations(job));
+  const result = await verifyMp4({ filePath: outputPath, source, tags, fileWritten, signal });
   if (result.output?.durationSec > MAX_VIDEO_DURATION_SEC + 0.5) {
     throw createSourceError('too_long', `The video exceeds ${MAX_VIDEO_DURATION_SEC} seconds.`);
   }

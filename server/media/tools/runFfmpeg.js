@@ -10,6 +10,9 @@ const ALLOWED_DEMUXERS = [
 // A tiny file can ask for gigabytes, for example to fill a gap of hours with silence.
 const MAX_ALLOCATION_BYTES = 512 * 1024 ** 2;
 
+/** For each of several inputs. With the default queue of 8 packets, ffmpeg mostly sleeps. */
+export const INPUT_QUEUE_ARGUMENTS = ['-thread_queue_size', '4096'];
+
 /** The ffmpeg or ffprobe arguments that open `location`, an absolute path or `pipe:N`. */
 export function buildInputArguments(location) {
   return [

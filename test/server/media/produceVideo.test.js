@@ -5,6 +5,7 @@ import { createSourceError } from '../../../server/network/sourceErrors.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { buildPictureInput, generateMedia, H264 } from './support/generateClip.js';
 import { listProcesses } from './support/listProcesses.js';
+import { sendBody } from './support/startSourceServer.js';
 import { buildDescription, buildStream, startTestProducer } from './support/startTestProducer.js';
 
 const { source, createTestProducer, createWorkDirectory, produceVideo, close } =
@@ -64,6 +65,33 @@ test('progress increases with each segment and ends at 1', async () => {
   assert.ok(fractions.every((value, index) => value > (fractions[index - 1] ?? 0)));
   assert.equal(fractions.at(-1), 1);
 });
+
+for (const name of ['v.m3u8', 'v0.ts']) {
+  test(`progress follows the bytes of ${name} before any response is complete`, async () => {
+    const heldResponses = [];
+    function sendHalfOfMedia(exchange) {
+      const { response } = exchange;
+      const endResponse = response.end.bind(response);
+      if (exchange.name.endsWith('.ts')) {
+        response.end = (bytes) => {
+          response.write(bytes.subarray(0, bytes.length / 2));
+          heldResponses.push(() => endResponse(bytes.subarray(bytes.length / 2)));
+        };
+      }
+      sendBody(exchange, exchange.body);
+    }
+    const { baseUrl } = source.mount({ directory, routes: { '*': sendHalfOfMedia } });
+    let progress = 0;
+    const onProgress = (fraction) => (progress = fraction);
+
+    const production = produceVideo({ video: buildStream(`${baseUrl}/${name}`) }, { onProgress });
+    await waitUntil(() => progress > 0.4);
+
+    assert.ok(progress <= 0.5, `progress was ${progress}`);
+    heldResponses.forEach((sendRest) => sendRest());
+    await production;
+  });
+}
 
 /** Starts a job and resolves once its ffmpeg is running. */
 async function startUnfinishedJob(fields, options) {
