@@ -14,7 +14,10 @@ const DEFAULT_LIMITS = {
   // For requests that only refine a result, such as measuring a format whose height is known.
   inspectTimeoutMs: 5000,
   maxExtractorMemoryBytes: 768 * 1024 ** 2,
-  describeQueue: { concurrency: 8 * coreCount, maxWaiting: 64 * coreCount },
+  // Leaves a task that has waited enough of `resolveTimeoutMs` to finish.
+  maxQueueWaitMs: 6000,
+  // Wider than the whole extractor queue, so that pages cannot crowd out direct links.
+  describeQueue: { concurrency: 12 * coreCount, maxWaiting: 64 * coreCount },
   thumbnailQueue: { concurrency: 2 * coreCount, maxWaiting: 64 * coreCount },
   // A yt-dlp run takes about one CPU second, so a longer queue could not meet the timeout.
   extractorQueue: { concurrency: 3 * coreCount, maxWaiting: 6 * coreCount },
@@ -33,15 +36,17 @@ export async function createMedia({
   const limits = { ...DEFAULT_LIMITS, ...limitOverrides };
   await mkdir(scratchDirectory, { recursive: true });
   const network = await createNetwork({ fetchAllow, denyHosts, limits });
+  const createQueue = (name) =>
+    createBoundedQueue({ name, maxWaitMs: limits.maxQueueWaitMs, ...limits[name] });
   const parts = {
     network,
     runExtractor,
     scratchDirectory,
     limits,
-    describeQueue: createBoundedQueue({ name: 'describe', ...limits.describeQueue }),
-    thumbnailQueue: createBoundedQueue({ name: 'thumbnail', ...limits.thumbnailQueue }),
-    extractorQueue: createBoundedQueue({ name: 'yt-dlp', ...limits.extractorQueue }),
-    ffmpegQueue: createBoundedQueue({ name: 'ffmpeg', ...limits.ffmpegQueue }),
+    describeQueue: createQueue('describeQueue'),
+    thumbnailQueue: createQueue('thumbnailQueue'),
+    extractorQueue: createQueue('extractorQueue'),
+    ffmpegQueue: createQueue('ffmpegQueue'),
   };
   const { describeVideo } = createDescriber(parts);
   const { renderThumbnail } = createThumbnailRenderer({ ...parts, describeVideo });

@@ -1,23 +1,25 @@
 import PQueue from 'p-queue';
 import { createSourceError } from '../../network/sourceErrors.js';
 
-/** A queue that refuses with `busy` instead of holding more than `maxWaiting` tasks. */
-export function createBoundedQueue({ name, concurrency, maxWaiting }) {
+/** A queue that refuses a task with `busy` when `maxWaiting` others wait, or after `maxWaitMs`. */
+export function createBoundedQueue({ name, concurrency, maxWaiting, maxWaitMs }) {
   const queue = new PQueue({ concurrency });
-  const createBusyError = () => createSourceError('busy', `The ${name} queue is overloaded.`);
+  const createBusyError = () => createSourceError('busy', `${name} is overloaded.`);
 
   async function runTask(task, signal) {
     if (queue.pending + queue.size >= concurrency + maxWaiting) throw createBusyError();
-    let hasStarted = false;
+    const waitController = new AbortController();
+    const waitTimer = setTimeout(() => waitController.abort(createBusyError()), maxWaitMs);
     const startTask = () => {
-      hasStarted = true;
+      clearTimeout(waitTimer);
       return task();
     };
     try {
-      return await queue.add(startTask, { signal });
-    } catch (error) {
-      const timedOutWaiting = !hasStarted && error.reason === 'source_unreachable';
-      throw timedOutWaiting ? createBusyError() : error;
+      return await queue.add(startTask, {
+        signal: AbortSignal.any([signal, waitController.signal]),
+      });
+    } finally {
+      clearTimeout(waitTimer);
     }
   }
 

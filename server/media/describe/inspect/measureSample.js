@@ -21,6 +21,8 @@ function listTracks({ video, audio }) {
 function measureTimeSpan(probe) {
   const packets = listTracks(probe)
     .flatMap((track) => listPackets(probe, track))
+    // AVI stores no presentation times.
+    .map((packet) => ({ ...packet, timeSec: packet.timeSec ?? packet.decodeTimeSec }))
     .filter(({ timeSec, durationSec }) => timeSec !== null && durationSec < MAX_FRAME_DURATION_SEC);
   if (packets.length === 0) return null;
   const endSec = packets.reduce(
@@ -60,9 +62,11 @@ export function measureAudioTrack(probe) {
   return { ...probe.audio, bitrate: (sumField(packets, 'sizeBytes') * 8) / durationSec };
 }
 
-function getIndexBytes({ video }, track, frameCount) {
+function getIndexBytes({ video, audio }, track, frameCount) {
   const bytesPerFrame = track === video ? INDEX_BYTES.perVideoFrame : INDEX_BYTES.perAudioFrame;
-  return INDEX_BYTES.perTrack + frameCount * bytesPerFrame;
+  // About half of the entries describe how the tracks are interleaved.
+  const share = video && audio ? 1 : 0.5;
+  return INDEX_BYTES.perTrack + frameCount * bytesPerFrame * share;
 }
 
 function sumTrackBytes(probe, measureTrack) {

@@ -67,6 +67,12 @@ test('a silent video is available and expects no audio', async () => {
   assert.equal((await describeFile(clip)).options[0].plans[0].expectsAudio, false);
 });
 
+test('times an AVI file by its picture, which has no presentation times', async () => {
+  const inputs = `${buildPictureInput({ durationSec: 3 })} ${buildToneInput({ durationSec: 1 })}`;
+  const clip = generateClip(`${inputs} ${H264} -bf 2 -c:a mp3 clip.avi`);
+  assert.equal((await describeFile(clip)).durationSec, 3);
+});
+
 const LARGE_FILES = {
   'an MP4 with the index first': '-movflags +faststart clip.mp4',
   'an MP4 with the index last': 'clip.mp4',

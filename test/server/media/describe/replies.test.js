@@ -1,6 +1,7 @@
 // Hands in extractor replies that only site-specific extractors produce.
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { test } from 'node:test';
 import { waitUntil } from '../../../support/waitUntil.js';
 import { buildPictureInput, generateClip, H264 } from '../support/generateClip.js';
@@ -169,6 +170,26 @@ test('answers busy instead of queueing more yt-dlp runs', async (context) => {
   const { media, runExtractor } = await fillExtractorQueue(context);
   await assert.rejects(media.describeVideo({ url: pageUrl }), { reason: 'busy', status: 503 });
   assert.equal(runExtractor.mock.callCount(), 1);
+});
+
+test('answers busy to a burst of pages under the default queue sizes', async (context) => {
+  const media = await createTestMedia({ runExtractor: runUntilAborted });
+  const controller = new AbortController();
+  context.after(() => controller.abort());
+  const burst = Array.from({ length: 20 * availableParallelism() }, () =>
+    media.describeVideo({ url: pageUrl, signal: controller.signal }),
+  );
+  await assert.rejects(Promise.race(burst), { reason: 'busy', message: /extractorQueue/ });
+});
+
+test('answers busy after waiting maxQueueWaitMs for yt-dlp', async (context) => {
+  const limits = { extractorQueue: { concurrency: 1, maxWaiting: 1 }, maxQueueWaitMs: 20 };
+  const media = await createTestMedia({ runExtractor: runUntilAborted, limits });
+  const controller = new AbortController();
+  context.after(() => controller.abort());
+  const request = { url: pageUrl, signal: controller.signal };
+  const results = [media.describeVideo(request), media.describeVideo(request)];
+  await assert.rejects(Promise.race(results), { reason: 'busy' });
 });
 
 test('describes a direct file while the yt-dlp queue is full', async (context) => {

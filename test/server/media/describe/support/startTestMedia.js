@@ -6,7 +6,11 @@ import { createMedia } from '../../../../../server/media/index.js';
 import { startSourceServer } from '../../support/startSourceServer.js';
 
 // A loaded machine must not turn a slow test into a timeout.
-const GENEROUS_TIMEOUTS = { resolveTimeoutMs: 120_000, inspectTimeoutMs: 60_000 };
+const GENEROUS_TIMEOUTS = {
+  resolveTimeoutMs: 120_000,
+  inspectTimeoutMs: 60_000,
+  maxQueueWaitMs: 60_000,
+};
 
 /** Starts a loopback `source` site and the real `media`, and stops both after the test file. */
 export async function startTestMedia() {
