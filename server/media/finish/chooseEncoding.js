@@ -51,14 +51,15 @@ export function chooseRepairEncoding({ encoding, failedChecks, ...options }) {
 }
 
 /** The encoding that brings a short conversion closer to the size shown, or null if none is due. */
-export function chooseSizeCorrection({ encoding, output, sizeBytes, shownSizeBytes }) {
+export function chooseSizeCorrection({ encoding, output, sizeBytes, ...options }) {
+  const { shownSizeBytes } = options;
   if (!encoding.videoBitrate || !shownSizeBytes) return null;
   if (output.durationSec > MAX_CORRECTED_DURATION_SEC) return null;
   if (Math.abs(sizeBytes / shownSizeBytes - 1) <= MAX_SIZE_ERROR) return null;
   const videoBytes = (output.video.bitrate * output.video.durationSec) / 8;
   const factor = (videoBytes + shownSizeBytes - sizeBytes) / videoBytes;
   const neededBitrate = output.video.bitrate * factor;
-  const keepsQuality = neededBitrate >= encoding.videoBitrate * MIN_BITRATE_FRACTION;
+  const keepsQuality = neededBitrate >= chooseVideoBitrate(options) * MIN_BITRATE_FRACTION;
   if (!keepsQuality || factor > MAX_BITRATE_FACTOR) return null;
   return { ...encoding, videoBitrate: limitVideoBitrate(encoding.videoBitrate * factor) };
 }

@@ -62,7 +62,7 @@ export async function writeVerifiedMp4(job, source) {
 
   let result = await writeWithRepairs(chooseEncoding(options));
   for (let correctionCount = 0; correctionCount < MAX_SIZE_CORRECTIONS; correctionCount += 1) {
-    const correctedEncoding = chooseSizeCorrection({ ...result, shownSizeBytes });
+    const correctedEncoding = chooseSizeCorrection({ ...options, ...result });
     if (!correctedEncoding) break;
     result = await writeWithRepairs(correctedEncoding);
   }
