@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { assertRefusal } from '../support/assertRefusal.js';
-import { generateEmail, getSuccessBody, PASSWORD } from './support/createAccountClient.js';
+import { getSuccessBody } from '../support/getSuccessBody.js';
+import { generateEmail, PASSWORD } from './support/createAccountClient.js';
 import { startAccountServer } from './support/startAccountServer.js';
 
 const server = await startAccountServer();

@@ -9,7 +9,8 @@ import {
 } from '../../../server/accounts/identityProviders.js';
 import { MINUTE_MS } from '../../../server/durations.js';
 import { assertRefusal } from '../support/assertRefusal.js';
-import { generateEmail, getSuccessBody } from './support/createAccountClient.js';
+import { getSuccessBody } from '../support/getSuccessBody.js';
+import { generateEmail } from './support/createAccountClient.js';
 import { findUserTables } from './support/findUserTables.js';
 import { startAccountServer } from './support/startAccountServer.js';
 

@@ -4,8 +4,9 @@ import { sessionSchema } from '@stowreel/contract';
 import { sweepAccounts } from '../../../server/accounts/sweepAccounts.js';
 import { DAY_MS, HOUR_MS } from '../../../server/durations.js';
 import { assertRefusal } from '../support/assertRefusal.js';
+import { getSuccessBody } from '../support/getSuccessBody.js';
 import { findTablesContaining } from '../support/storedData.js';
-import { generateEmail, getSuccessBody, PASSWORD } from './support/createAccountClient.js';
+import { generateEmail, PASSWORD } from './support/createAccountClient.js';
 import { startAccountServer } from './support/startAccountServer.js';
 
 const server = await startAccountServer();

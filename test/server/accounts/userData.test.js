@@ -7,10 +7,11 @@ import {
   buildJpeg,
   createHistoryClient,
 } from '../history/support/createHistoryClient.js';
+import { getSuccessBody } from '../support/getSuccessBody.js';
 import { findTablesContaining, isStorageEmpty, listObjectKeys } from '../support/storedData.js';
 import { createReadyJob, startStubJob } from '../support/stubJobs.js';
 import { createTestUser } from '../support/testUser.js';
-import { generateEmail, getSuccessBody, PASSWORD } from './support/createAccountClient.js';
+import { generateEmail, PASSWORD } from './support/createAccountClient.js';
 import { findUserTables } from './support/findUserTables.js';
 import { startAccountServer } from './support/startAccountServer.js';
 

@@ -1,15 +1,11 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { getSuccessBody } from '../../support/getSuccessBody.js';
 
+export { getSuccessBody };
 export const PASSWORD = 'correct horse battery';
 
 export function generateEmail() {
   return `user-${randomUUID()}@example.test`;
-}
-
-export function getSuccessBody({ status, body }) {
-  assert.equal(status, 200, JSON.stringify(body));
-  return body;
 }
 
 export function createAccountClient(sendRequest) {

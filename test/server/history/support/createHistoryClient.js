@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getSuccessBody } from '../../accounts/support/createAccountClient.js';
+import { getSuccessBody } from '../../support/getSuccessBody.js';
 
 export const SAVED_AT = '2030-01-01T00:00:00.000Z';
 
