@@ -1,18 +1,10 @@
-import { AppError } from '@stowreel/contract';
-
 /**
  * Locks and returns a user's counters. Every history write holds this lock until it commits, so
  * versions become visible in order and a cursor never passes an uncommitted one.
  */
 export async function lockCounters(trx, userId) {
   // The user's row is locked first, as account deletion does, so the two cannot deadlock.
-  const user = await trx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forKeyShare()
-    .executeTakeFirst();
-  if (!user) throw new AppError('unauthorized', 'The account has been deleted');
+  await trx.selectFrom('users').select('id').where('id', '=', userId).forKeyShare().execute();
   return trx
     .insertInto('historyCounters')
     .values({ userId })

@@ -80,6 +80,7 @@ export async function createHttpApp({ settings: { trustProxy }, limits, logger }
     throw new AppError('not_found', 'No route matches the method and path');
   });
   app.decorateRequest('user', null);
+  app.decorateRequest('sessionId', null);
   app.decorateRequest('clientKey', {
     getter() {
       return getClientKey(this.ip);

@@ -20,7 +20,6 @@ const STATUS_BY_CODE = {
   mail_unavailable: 503,
   server_error: 503,
 };
-const FOREIGN_KEY_VIOLATION = '23503';
 const SOURCE_FAILURE_REASONS = ['source_blocked', 'source_unreachable', 'damaged'];
 
 function getStatus({ status, code, reason }) {
@@ -29,10 +28,6 @@ function getStatus({ status, code, reason }) {
 
 function convertToAppError(error, request) {
   if (error instanceof AppError) return error;
-  // A row could not be written because its user was deleted after authentication.
-  if (error.code === FOREIGN_KEY_VIOLATION && error.constraint.endsWith('_user_id_fkey')) {
-    return new AppError('unauthorized', 'The user has been deleted');
-  }
   if (error.validation) return new AppError('bad_request', error.message);
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     const { bodyLimit } = request.routeOptions;

@@ -1,3 +1,4 @@
+import { createEndedSessionHandler } from '../accounts/endedSessions.js';
 import { registerAccountRoutes } from '../accounts/routes.js';
 import { registerFileRoutes } from '../files/routes.js';
 import { registerHistoryRoutes } from '../history/routes.js';
@@ -18,6 +19,7 @@ const ROUTE_GROUPS = [
 export function registerApiRoutes(app, context) {
   for (const registerRoutes of ROUTE_GROUPS) {
     app.register(async (scope) => {
+      scope.setErrorHandler(createEndedSessionHandler(context));
       await registerRoutes(scope, context);
     });
   }

@@ -1,3 +1,4 @@
+import { AppError } from '@stowreel/contract';
 import { HOUR_MS } from '../durations.js';
 import { deleteJobObjects } from './deleteJobObjects.js';
 import { reserveJobId } from './jobIds.js';
@@ -7,14 +8,16 @@ import { enqueueRunnableJobs, lockUser } from './scheduling.js';
 export async function cancelJob(context, { jobId, userId }) {
   const { database, rateLimiter, limits } = context;
   const deletedJobs = await database.transaction().execute(async (trx) => {
-    await lockUser(trx, userId);
+    // After a concurrent sign-in the job runs on under the account, so this is not a success.
+    const userExists = await lockUser(trx, userId);
+    if (!userExists) throw new AppError('unauthorized', 'The user has been deleted');
 
     // A cancel can overtake its POST /jobs. Reserving the id makes that request fail uncounted.
     const isUnknownId = await reserveJobId(trx, { jobId, userId });
     if (isUnknownId) {
       const max = limits.unknownJobCancelsPerUserPerHour;
       await rateLimiter.consume(
-        { name: 'unknown_job_cancels', key: userId, max, windowMs: HOUR_MS },
+        { name: 'unknownJobCancels', key: userId, max, windowMs: HOUR_MS },
         trx,
       );
     }

@@ -19,10 +19,9 @@ export async function transferJobs(trx, { fromUserId, toUserId }) {
 
 /** Cancels the user's jobs and deletes their objects. Call it before deleting the user's row. */
 export async function deleteUserMedia(context, userId) {
-  const deletedJobs = await context.database
-    .deleteFrom('jobs')
-    .where('userId', '=', userId)
-    .returning('objectKey')
-    .execute();
+  const deletedJobs = await context.database.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
+    return trx.deleteFrom('jobs').where('userId', '=', userId).returning('objectKey').execute();
+  });
   await deleteJobObjects(context, deletedJobs);
 }

@@ -6,11 +6,17 @@ export const COPY_TASK = 'copy_video';
 export const CONVERSION_TASK = 'convert_video';
 
 /**
- * Serialises changes to one user's jobs until `trx` ends.
+ * Serialises changes to one user's jobs until `trx` ends, and returns whether the user exists.
  * To avoid deadlocks, take it before locking any job row.
  */
 export async function lockUser(trx, userId) {
-  await trx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+  const user = await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return user !== undefined;
 }
 
 /**
