@@ -7,7 +7,6 @@ import { limitClientFailures } from './signInThrottle.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_CODE_GUESSES = 5;
-const MAIL_COUNTER_NAME = 'codeMails';
 
 async function storeNewCode({ database, settings, clock }, { email, purpose }) {
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
@@ -39,7 +38,7 @@ export async function sendEmailCode(context, { email, purpose, hasAccount, clien
   });
   await mailer.checkConnection();
   await rateLimiter.consume({
-    name: MAIL_COUNTER_NAME,
+    name: 'codeMails',
     key: email,
     max: limits.codeMailsPerHour,
     windowMs: HOUR_MS,
@@ -82,10 +81,10 @@ export function redeemEmailCode(context, { email, purpose, code, clientKey }) {
   });
 }
 
-export async function deleteEmailCodes({ database, settings, rateLimiter }, email) {
+/** The `codeMails` counter stays, or creating and deleting accounts would bypass its limit. */
+export async function deleteEmailCodes({ database, settings }, email) {
   await database
     .deleteFrom('emailCodes')
     .where('emailHash', '=', hashEmail(settings, email))
     .execute();
-  await rateLimiter.reset({ name: MAIL_COUNTER_NAME, key: email });
 }

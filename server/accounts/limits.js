@@ -12,4 +12,6 @@ export const ACCOUNT_LIMITS = {
   codeMailsPerHour: 5,
   // Per account.
   maxHistoryEntries: MAX_HISTORY_ENTRIES,
+  // Per process.
+  maxQueuedPasswordChecks: 500,
 };

@@ -44,7 +44,10 @@ async function matchesPassword(account, password) {
 }
 
 /** Returns the account that has `email` and `password`, or throws `invalid_credentials`. */
-export function verifyPassword(context, { email, password }) {
+export async function verifyPassword(context, { email, password }) {
+  if (hashQueue.size >= context.limits.maxQueuedPasswordChecks) {
+    throw new AppError('server_error', 'The password hash queue is full', { reason: 'busy' });
+  }
   return hashQueue.add(async () => {
     await recordPasswordAttempt(context, email);
     const account = await findPasswordAccount(context.database, email);

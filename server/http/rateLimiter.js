@@ -49,9 +49,5 @@ export function createRateLimiter({ settings, database, clock }) {
       .execute();
   }
 
-  async function reset({ name, key }) {
-    await database.deleteFrom('rateLimits').where('keyHash', '=', hashKey({ name, key })).execute();
-  }
-
-  return { consume, refund, reset };
+  return { consume, refund };
 }

@@ -49,3 +49,10 @@ test('successful sign-ins are not counted', async () => {
   const { email } = await createAccount();
   assert.deepEqual(await sendThreeTimes(() => logIn(email, PASSWORD)), [200, 200, 200]);
 });
+
+test('a sign-in is refused as busy while the password hash queue is full', async (t) => {
+  const busyServer = await startAccountServer({ limits: { maxQueuedPasswordChecks: 0 } });
+  t.after(busyServer.close);
+  const { status, body } = await busyServer.logIn(generateEmail(), PASSWORD);
+  assert.deepEqual([status, body.error.reason], [503, 'busy']);
+});

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '../../../server/durations.js';
 import { assertRefusal } from '../support/assertRefusal.js';
+import { getSuccessBody } from '../support/getSuccessBody.js';
 import { findTablesContaining } from '../support/storedData.js';
-import { generateEmail, getSuccessBody, PASSWORD } from './support/createAccountClient.js';
+import { generateEmail, PASSWORD } from './support/createAccountClient.js';
 import { startAccountServer } from './support/startAccountServer.js';
 
 const NEW_PASSWORD = 'a new password';
@@ -113,4 +114,12 @@ test('a code is neither stored nor logged', async () => {
   assert.deepEqual(await findTablesContaining(server.context, code), []);
   await resetPassword({ email, code });
   assert.doesNotMatch(server.logLines.join(''), new RegExp(`${code}|${email}|${NEW_PASSWORD}`));
+});
+
+test('deleting an account does not reset the hourly mail limit of its address', async () => {
+  const { email, token } = await createAccount();
+  await Promise.all(Array.from({ length: 5 }, () => requestCode(email)));
+  await server.sendRequest('DELETE', '/account', { token });
+  await createAccount({ email });
+  assertRefusal(await requestCode(email), 429, 'rate_limited');
 });
