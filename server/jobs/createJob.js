@@ -1,10 +1,17 @@
 import { AppError, JOB_LIFETIME_MS, getQuotaDay } from '@stowreel/contract';
 import { DAY_MS } from '../durations.js';
 import { checkStorage } from '../storage/checkStorage.js';
+import { checkWorkerDiskSpace } from '../storage/diskSpace.js';
 import { reserveJobId } from './jobIds.js';
 import { consumeQuota } from './quota.js';
 import { findJob, getOwnedJob } from './readJob.js';
 import { CONVERSION_TASK, COPY_TASK, enqueueRunnableJobs, lockUser } from './scheduling.js';
+
+const NOT_NULL_VIOLATION = '23502';
+
+function createTokenGoneError() {
+  return new AppError('gone', 'jobToken is expired or unknown');
+}
 
 async function getAvailableOption({ database, clock }, { userId, jobToken, quality }) {
   const row = await database
@@ -14,7 +21,7 @@ async function getAvailableOption({ database, clock }, { userId, jobToken, quali
     .where('userId', '=', userId)
     .where('expiresAt', '>', new Date(clock.now()))
     .executeTakeFirst();
-  if (!row) throw new AppError('gone', 'jobToken is expired or unknown');
+  if (!row) throw createTokenGoneError();
 
   const option = row.options.find((candidate) => candidate.quality === quality);
   if (!option.available) {
@@ -47,7 +54,11 @@ function insertJob(trx, { jobId, userId, jobToken, option, nowMs }) {
       usageDay: getQuotaDay(nowMs),
       expiresAt: new Date(nowMs + JOB_LIFETIME_MS),
     })
-    .execute();
+    .execute()
+    .catch((error) => {
+      // The sweep has deleted the description since its option was read.
+      throw error.code === NOT_NULL_VIOLATION ? createTokenGoneError() : error;
+    });
 }
 
 /** Creates, counts and enqueues a job atomically. Repeating a `jobId` returns the same job. */
@@ -57,7 +68,11 @@ export async function createJob(context, { jobId, userId, clientKey, jobToken, q
   if (existingJob?.userId === userId) return existingJob;
 
   const option = await getAvailableOption(context, { userId, jobToken, quality });
-  await Promise.all([checkStorage(context, option.sizeBytes), checkBacklog(context)]);
+  await Promise.all([
+    checkStorage(context, option.sizeBytes),
+    checkWorkerDiskSpace(context, option.sizeBytes),
+    checkBacklog(context),
+  ]);
 
   await database.transaction().execute(async (trx) => {
     await lockUser(trx, userId);
@@ -71,7 +86,7 @@ export async function createJob(context, { jobId, userId, clientKey, jobToken, q
     // Last, because its row lock is shared by every user behind the same address.
     await rateLimiter.consume(
       {
-        name: 'jobs_per_address',
+        name: 'jobsPerAddress',
         key: clientKey,
         max: limits.jobsPerAddressPerDay,
         windowMs: DAY_MS,

@@ -36,6 +36,10 @@ export async function sweepBookkeeping({ database, clock }) {
   const oldestDay = getQuotaDay(nowMs - SWEEP_MARGIN_MS);
   await database.deleteFrom('dailyUsage').where('day', '<', oldestDay).execute();
   await database.deleteFrom('rateLimits').where('resetsAt', '<=', new Date(nowMs)).execute();
+  await database
+    .deleteFrom('workerDisks')
+    .where('leaseExpiresAt', '<=', sql`now()`)
+    .execute();
   // Removes the tasks of dead workers. The queue skips those locked in the last four hours.
   await sql`
     select count(*) from graphile_worker.complete_jobs(

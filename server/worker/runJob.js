@@ -4,12 +4,12 @@ import pRetry from 'p-retry';
 import { deleteJobObjects } from '../jobs/deleteJobObjects.js';
 import { findJob } from '../jobs/readJob.js';
 import { releaseHeldJobs } from '../jobs/scheduling.js';
-import { checkDiskSpace } from '../storage/checkStorage.js';
 import {
   createPrivateDirectory,
   getStorageDirectories,
   removePath,
 } from '../storage/directories.js';
+import { checkDiskSpace } from '../storage/diskSpace.js';
 import { startHeartbeat } from './heartbeat.js';
 import { acquireLease, failJob, publishJob, releaseLease } from './leases.js';
 

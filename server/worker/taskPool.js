@@ -39,9 +39,10 @@ function startGraphilePool({ taskList, concurrency, pgPool, logger }) {
 
 /**
  * Calls `runTask(payload)` for the queue's tasks named `taskName`, `concurrency` at a time.
+ * While `isPaused()` it takes no task, which leaves them to other workers.
  * graphile-worker 0.17 does not recover from every database error, so a failed pool is replaced.
  */
-export function startTaskPool({ taskName, concurrency, runTask, pgPool, logger }) {
+export function startTaskPool({ taskName, concurrency, runTask, isPaused, pgPool, logger }) {
   // Keeps the limit while the tasks of a replaced pool are still running.
   const runningTasks = new PQueue({ concurrency });
   const taskList = {
@@ -52,6 +53,7 @@ export function startTaskPool({ taskName, concurrency, runTask, pgPool, logger }
         .catch((error) => logger.error({ error, task: taskName }, 'task failed')),
   };
   const poolOptions = { taskList, concurrency, pgPool, logger };
+  const poolStops = [];
   let pool = startGraphilePool(poolOptions);
 
   const supervisor = startPeriodicTask({
@@ -59,10 +61,14 @@ export function startTaskPool({ taskName, concurrency, runTask, pgPool, logger }
     intervalMs: RESTART_INTERVAL_MS,
     logger,
     async run() {
-      if (!pool.hasFailed) return;
-      await pgPool.query('select 1');
-      await pool.stop();
-      pool = startGraphilePool(poolOptions);
+      if (pool && (pool.hasFailed || isPaused())) {
+        await pgPool.query('select 1');
+        // Not awaited: it settles only after the running tasks, and a pause can end sooner.
+        poolStops.push(pool.stop());
+        pool = null;
+        logger.warn({ task: taskName, isPaused: isPaused() }, 'task pool stopped');
+      }
+      if (!pool && !isPaused()) pool = startGraphilePool(poolOptions);
     },
   });
 
@@ -70,7 +76,7 @@ export function startTaskPool({ taskName, concurrency, runTask, pgPool, logger }
     /** Stops taking tasks and waits for the running ones. */
     async close() {
       await supervisor.close();
-      await Promise.all([pool.stop(), runningTasks.onIdle()]);
+      await Promise.all([pool?.stop(), ...poolStops, runningTasks.onIdle()]);
     },
   };
 }

@@ -1,19 +1,31 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { COPY_TASK } from '../../../server/jobs/scheduling.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { assertRefusal } from '../support/assertRefusal.js';
+import { sendRequest } from '../support/sendRequest.js';
 import { startTcpProxy } from '../support/startTcpProxy.js';
 import { S3_TEST_OPTIONS, createTestBucket } from '../support/testBucket.js';
 import { createTestUser } from '../support/testUser.js';
 import { SHORT_LEASE, startDeployment } from './support/startDeployment.js';
+
+const FULL_DISK = { minFreeDiskBytes: Number.MAX_SAFE_INTEGER };
 
 async function assertJobRefusedUncounted({ source, clipPath }, apiProcess) {
   const user = await createTestUser(apiProcess);
   const { jobToken } = await user.resolveLink(source.mountFile(clipPath).url);
   const body = { jobToken, quality: 'best' };
   assertRefusal(await user.sendRequest('POST', '/jobs', { body }), 503, 'server_error');
-  assertRefusal(await user.sendRequest('GET', '/readyz'), 503, 'server_error');
   assert.equal(await user.getRemainingQuota(), 10);
+}
+
+async function assertNotReady({ url }) {
+  assertRefusal(await sendRequest('GET', `${url}/readyz`), 503, 'server_error');
+}
+
+function waitForDiskReports({ api }, workerCount) {
+  const reports = api.context.database.selectFrom('workerDisks').selectAll();
+  return waitUntil(async () => (await reports.execute()).length === workerCount);
 }
 
 async function createProxiedBucket(t) {
@@ -25,10 +37,26 @@ async function createProxiedBucket(t) {
 
 test('a job is refused before counting while the disk has too little space', async (t) => {
   const deployment = await startDeployment();
-  const limits = { minFreeDiskBytes: Number.MAX_SAFE_INTEGER };
-  const apiProcess = await deployment.startProcess(t, { variables: { ROLE: 'api' }, limits });
+  const apiProcess = await deployment.startProcess(t, {
+    variables: { ROLE: 'api' },
+    limits: FULL_DISK,
+  });
   t.after(deployment.close);
   await assertJobRefusedUncounted(deployment, apiProcess);
+  await assertNotReady(apiProcess);
+});
+
+test('a job is refused before counting until some worker has disk space', async (t) => {
+  const deployment = await startDeployment();
+  t.after(deployment.close);
+  const fullWorker = await deployment.startProcess(t, { limits: FULL_DISK });
+  await fullWorker.waitForOutput(`"task":"${COPY_TASK}","isPaused":true`);
+  await waitForDiskReports(deployment, 1);
+  await assertJobRefusedUncounted(deployment, deployment.api);
+
+  await deployment.startProcess(t);
+  await waitForDiskReports(deployment, 2);
+  await deployment.assertJobDelivered(await deployment.createJob());
 });
 
 test('a job is refused before counting while S3 is down', S3_TEST_OPTIONS, async (t) => {
@@ -40,6 +68,7 @@ test('a job is refused before counting while S3 is down', S3_TEST_OPTIONS, async
   t.after(deployment.close);
   proxy.cutConnections();
   await assertJobRefusedUncounted(deployment, apiProcess);
+  await assertNotReady(apiProcess);
 });
 
 test('the job of a worker killed during an S3 upload is finished', S3_TEST_OPTIONS, async (t) => {

@@ -111,6 +111,17 @@ test("another user's job token is refused", async () => {
   );
 });
 
+test('a job token that is swept during the request is gone, uncounted', async (t) => {
+  const { database, objectStore } = server.context;
+  const user = await createTestUser(server);
+  t.mock.method(objectStore, 'checkAvailability', () =>
+    database.deleteFrom('descriptions').where('userId', '=', user.userId).execute(),
+  );
+  const [response] = await postParallelJobs(user, 1);
+  assertRefusal(response, 410, 'gone');
+  assert.equal(await user.getRemainingQuota(), 10);
+});
+
 test('an unavailable quality is refused without being counted', async () => {
   const user = await createTestUser(server);
   const [response] = await postParallelJobs(user, 1, { quality: '480p' });

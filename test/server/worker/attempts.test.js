@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { JOB_LIFETIME_MS } from '@stowreel/contract';
 import { sql } from 'kysely';
+import { COPY_TASK } from '../../../server/jobs/scheduling.js';
 import { runSweep } from '../../../server/retention/runSweep.js';
 import { sweepJobs } from '../../../server/retention/sweepRows.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -84,4 +85,20 @@ test('a failed upload fails the job and leaves no file', async (t) => {
   await production.finish();
   assert.equal((await user.waitForJobEnd(job)).status, 'failed');
   await waitUntil(() => isStorageEmpty(context));
+});
+
+test('a job waits while the disk is full, and runs once there is space', async () => {
+  const { user, job: firstJob } = await startStubJob(server);
+  await media.waitForProduction((await user.createJob()).link);
+  const heldJob = await user.createJob();
+  const { minFreeDiskBytes } = context.limits;
+  context.limits.minFreeDiskBytes = Number.MAX_SAFE_INTEGER;
+  await waitUntil(() =>
+    server.logLines.some((line) => line.includes(`"task":"${COPY_TASK}","isPaused":true`)),
+  );
+  await user.sendRequest('DELETE', `/jobs/${firstJob.id}`);
+
+  context.limits.minFreeDiskBytes = minFreeDiskBytes;
+  await (await media.waitForProduction(heldJob.link)).finish();
+  assert.equal((await user.waitForJobEnd(heldJob)).status, 'ready');
 });
