@@ -7,7 +7,8 @@ const LINK_CANDIDATES =
 const PUNCTUATION_OR_EMOJI = /[\p{P}\p{Extended_Pictographic}～]/u;
 const WORD_PUNCTUATION = /[\p{Pd}·・’]/u;
 const TRAILING_PUNCTUATION = ".,;:!?'*·・’–—";
-const SCHEME_AND_AUTHORITY = /^(https?:\/\/)([^/?#]*@)?([^/?#]+)/i;
+// URL parsers disagree on the host of an authority that contains a backslash, so it is invalid.
+const SCHEME_AND_AUTHORITY = /^(https?:\/\/)(?![^/?#]*\\)([^/?#]*@)?([^/?#]+)/i;
 const CLOSING_BRACKETS = { '(': ')', '[': ']', '{': '}' };
 
 /** Chinese, Japanese and Arabic text can continue after its punctuation without a space. */

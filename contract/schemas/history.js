@@ -56,21 +56,30 @@ export const historyPageSchema = historyBatchSchema.extend({
   hasMore: z.boolean(),
 });
 
+const saveChangeSchema = z.object({
+  id: entryIdSchema,
+  ...entryDetailsSchema.shape,
+  savedAt: phoneTimestampSchema,
+  updatedAt: phoneTimestampSchema,
+  deletedAt: z.null().default(null),
+});
+
+const deletionChangeSchema = z.object({
+  id: entryIdSchema,
+  updatedAt: phoneTimestampSchema,
+  deletedAt: phoneTimestampSchema,
+});
+
+/** A union's default message names no field. */
+function describeInvalidChange({ input, errors: [saveIssues, deletionIssues] }) {
+  const issues = input?.deletedAt ? deletionIssues : saveIssues;
+  return issues.map(({ path, message }) => [...path, message].join(': ')).join('; ');
+}
+
 /** An entry as a phone uploads it. Parsing drops every other field, such as `galleryAssetId`. */
-export const historyChangeSchema = z.union([
-  z.object({
-    id: entryIdSchema,
-    ...entryDetailsSchema.shape,
-    savedAt: phoneTimestampSchema,
-    updatedAt: phoneTimestampSchema,
-    deletedAt: z.null().default(null),
-  }),
-  z.object({
-    id: entryIdSchema,
-    updatedAt: phoneTimestampSchema,
-    deletedAt: phoneTimestampSchema,
-  }),
-]);
+export const historyChangeSchema = z.union([saveChangeSchema, deletionChangeSchema], {
+  error: describeInvalidChange,
+});
 
 export const historyPushRequestSchema = z.object({ entries: z.array(historyChangeSchema) });
 

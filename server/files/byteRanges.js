@@ -1,6 +1,7 @@
 import parseRange from 'range-parser';
 
 const UNSATISFIABLE = -1;
+const WELL_FORMED_RANGES = /^bytes=(\s*(\d+-\d*|-\d+)\s*(,|$))+$/;
 const SUFFIX_RANGE = /^bytes=\s*-(\d+)\s*$/;
 
 /**
@@ -11,7 +12,7 @@ const SUFFIX_RANGE = /^bytes=\s*-(\d+)\s*$/;
 export function selectByteRange({ headers, sizeBytes, etag }) {
   const wholeFile = { start: 0, end: sizeBytes - 1, isPartial: false };
   const { range: rangeHeader = '', 'if-range': validator = etag } = headers;
-  if (!/^bytes=[\d\s,-]+$/.test(rangeHeader) || validator !== etag) return wholeFile;
+  if (!WELL_FORMED_RANGES.test(rangeHeader) || validator !== etag) return wholeFile;
 
   // range-parser rejects a suffix that is longer than the file, which the RFC defines as all of it.
   const suffixLength = Number(SUFFIX_RANGE.exec(rangeHeader)?.[1]);

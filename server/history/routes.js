@@ -33,7 +33,7 @@ function registerEntryRoutes(app, context, onRequest) {
     onRequest,
     schema: {
       summary:
-        'Read the entries that changed after `since`, the `cursor` of an earlier reply. Repeat while `hasMore`.',
+        'Read the entries that changed after `since`, the `cursor` of an earlier reply. Repeat while `hasMore`. A cursor that is ahead of the server reads from the start.',
       querystring: historyQuerySchema,
       response: { 200: historyPageSchema },
       refusals: ['403 forbidden'],

@@ -98,7 +98,10 @@ export function registerJobRoutes(app, context) {
 
   app.delete('/jobs/:id', {
     onRequest,
-    schema: { summary: 'Cancel a job, or delete its file after a save.' },
+    schema: {
+      summary: 'Cancel a job, or delete its file after a save. Replies 204 for any UUID.',
+      refusals: ['410 gone'],
+    },
     async handler(request, reply) {
       await cancelJob(context, getJobReference(request));
       return reply.code(204).send();

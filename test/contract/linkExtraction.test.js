@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { extractLink, MAX_LINK_LENGTH } from '@stowreel/contract';
+import { cleanLink, extractLink, MAX_LINK_LENGTH } from '@stowreel/contract';
 import fc from 'fast-check';
 
 const LINK = 'https://clips.test/watch?v=Xy_9-&t=42';
@@ -53,7 +53,15 @@ describe('keeps a link whole', () => {
 });
 
 describe('returns null', () => {
-  const texts = ['', 'hello', 'http://', 'https:///path', 'file:///a.mp4', 'https://a.test:port/'];
+  const texts = [
+    '',
+    'hello',
+    'http://',
+    'https:///path',
+    'file:///a.mp4',
+    'https://a.test:port/',
+    'https://a.test\\@b.test/',
+  ];
   for (const text of texts) {
     test(`for "${text}"`, () => assert.equal(extractLink(text), null));
   }
@@ -80,6 +88,16 @@ test('extraction is idempotent, so app and server agree', () => {
   const property = fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), (suffix) => {
     const link = extractLink(LINK + suffix);
     assert.equal(extractLink(link), link);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('cleaning an extracted link never changes its host', () => {
+  const unit = fc.constantFrom('a.test', 'b.test', '80', ...'@:/\\?#');
+  const property = fc.property(fc.string({ unit }), (text) => {
+    const link = extractLink(`https://${text}`);
+    fc.pre(link !== null);
+    assert.equal(new URL(cleanLink(link)).host, new URL(link).host);
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -164,6 +164,12 @@ describe('cursor', () => {
     assert.deepEqual(listIds(receivedEntries), listIds(batches.flat()));
   });
 
+  test('a cursor that is ahead of the server reads from the start', async () => {
+    const client = await createClient();
+    await client.pushEntries(buildEntries(2));
+    assert.deepEqual(await client.pullEntries('3'), await client.pullEntries());
+  });
+
   test('a malformed cursor is refused', async () => {
     assertRefusal(await (await createClient()).readPage('-1'), 400, 'bad_request');
   });
@@ -202,3 +208,10 @@ describe('limits', () => {
     assert.equal((await client.pushEntries([buildEntry()])).status, 200);
   });
 });
+
+for (const [field, value] of Object.entries({ quality: '4k', sizeBytes: '1', deletedAt: 5 })) {
+  test(`the refusal of an entry names its invalid ${field}`, async () => {
+    const { body } = await (await createClient()).pushEntries([buildEntry({ [field]: value })]);
+    assert.match(body.error.message, new RegExp(`entries/0.${field}`));
+  });
+}

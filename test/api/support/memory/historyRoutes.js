@@ -33,7 +33,8 @@ export function createHistoryRoutes(context) {
   return {
     'GET /history': (request) => {
       const user = authenticateAccount(request);
-      const since = Number(request.query.get('since'));
+      const cursor = Number(request.query.get('since'));
+      const since = cursor <= user.revision ? cursor : 0;
       const changedRecords = [...user.history.values()].filter(({ revision }) => revision > since);
       const page = changedRecords.slice(0, MAX_HISTORY_BATCH_ENTRIES);
       return createJsonReply({
