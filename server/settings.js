@@ -23,7 +23,13 @@ function createListSchema(itemSchema) {
 }
 
 function isProxyAddress(text) {
-  return NAMED_PROXY_RANGES.includes(text) || ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
+  // A /0 would let every client choose its own address, and Fastify refuses it.
+  const isRange = ipaddr.isValidCIDR(text) && !text.endsWith('/0');
+  return NAMED_PROXY_RANGES.includes(text) || ipaddr.isValid(text) || isRange;
+}
+
+function isHostAndPort(text) {
+  return /^([\w.-]+|\[[\da-f:.]+\]):\d+$/.test(text) && URL.canParse(`http://${text}`);
 }
 
 const baseUrlSchema = z
@@ -84,10 +90,7 @@ const environmentSchema = z.object({
   GOOGLE_CLIENT_IDS: createListSchema(z.string()),
   APPLE_CLIENT_IDS: createListSchema(z.string()),
   FETCH_ALLOW: createListSchema(
-    z
-      .string()
-      .toLowerCase()
-      .regex(/^([\w.-]+|\[[\da-f:.]+\]):\d{1,5}$/, 'must list exact host:port pairs'),
+    z.string().toLowerCase().refine(isHostAndPort, 'must list exact host:port pairs'),
   ),
   DENY_HOSTS: createListSchema(hostNameSchema),
 });

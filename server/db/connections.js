@@ -7,8 +7,17 @@ const KEEP_ALIVE_DELAY_MS = 15_000;
 // PostgreSQL releases the row locks of a frozen process after this time.
 const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;
 
+function getSystemUserName() {
+  try {
+    return userInfo().username;
+  } catch {
+    // A container can run as a user id that has no name.
+    return undefined;
+  }
+}
+
 // Like psql, default to the operating system's user name. pg reads only $USER, which can be unset.
-pg.defaults.user ||= userInfo().username;
+pg.defaults.user ||= getSystemUserName();
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import net from 'node:net';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { execa } from 'execa';
+import pg from 'pg';
 import which from 'which';
+import { dropDatabase } from '../../dev/database.js';
 import { startSampleSite } from '../../dev/site/startSampleSite.js';
 import { startServerProcess } from './support/serverProcess.js';
 import { TEST_LIMITS, createTestEnvironment } from './support/testEnvironment.js';
@@ -33,6 +36,10 @@ async function createToolPath(ytDlpVersion) {
 const currentToolPath = await createToolPath(
   new Date().toISOString().slice(0, 10).replaceAll('-', '.'),
 );
+
+function getDatabaseUrl(databaseName) {
+  return Object.assign(new URL(variables.DATABASE_URL), { pathname: databaseName }).href;
+}
 
 async function assertStartFails(overrides, expectedMessage) {
   const env = { ...variables, PATH: currentToolPath, ...overrides };
@@ -70,11 +77,29 @@ test('a missing setting stops the server with one line', () =>
 test('a missing yt-dlp stops the server with one line', async () =>
   assertStartFails({ PATH: await createToolPath() }, /yt-dlp was not found/));
 
-test('a missing database stops the server with one line', () => {
-  const databaseUrl = Object.assign(new URL(variables.DATABASE_URL), {
-    pathname: 'stowreel_missing',
+test('a missing database stops the server with one line', () =>
+  assertStartFails(
+    { DATABASE_URL: getDatabaseUrl('stowreel_missing') },
+    /DATABASE_URL.*stowreel_missing/,
+  ));
+
+test('a LATIN1 database stops the server with one line', async (t) => {
+  const databaseName = `stowreel_test_latin1_${randomBytes(6).toString('hex')}`;
+  const client = new pg.Client(variables.DATABASE_URL);
+  await client.connect();
+  t.after(() => Promise.all([client.end(), dropDatabase(databaseName)]));
+  await client.query(
+    `create database ${databaseName} template template0 encoding 'LATIN1' locale 'C'`,
+  );
+  await assertStartFails({ DATABASE_URL: getDatabaseUrl(databaseName) }, /encoding is LATIN1/);
+});
+
+test('the server starts as a user id that has no name', async (t) => {
+  const server = await startApiProcess(t, {
+    USER: '',
+    NODE_OPTIONS: `--import=${new URL('support/namelessUser.js', import.meta.url)}`,
   });
-  return assertStartFails({ DATABASE_URL: databaseUrl.href }, /DATABASE_URL.*stowreel_missing/);
+  assert.equal(await server.stopProcess('SIGTERM'), 0);
 });
 
 test('a STORAGE_DIR that is a file stops the server with one line', () =>
