@@ -10,7 +10,7 @@ export async function retryJob(context, { jobId, userId }) {
   const { database, rateLimiter, limits, clock } = context;
   const job = await getOwnedJob(context, { jobId, userId });
   await rateLimiter.consume({
-    name: 'retries_per_job',
+    name: 'retriesPerJob',
     key: job.id,
     max: limits.retriesPerJobPerHour,
     windowMs: HOUR_MS,

@@ -9,13 +9,13 @@ import { createThumbnailLoader } from './thumbnails.js';
 
 async function consumeResolveLimits({ rateLimiter, limits }, { user, clientKey }) {
   await rateLimiter.consume({
-    name: 'resolves_per_user',
+    name: 'resolvesPerUser',
     key: user.id,
     max: limits.resolvesPerUserPerMinute,
     windowMs: MINUTE_MS,
   });
   await rateLimiter.consume({
-    name: 'resolves_per_address',
+    name: 'resolvesPerAddress',
     key: clientKey,
     max: limits.resolvesPerAddressPerMinute,
     windowMs: MINUTE_MS,

@@ -10,7 +10,7 @@ export async function storeDescription(context, { userId, clientKey, description
   const descriptionJson = JSON.stringify(description);
   // The source decides a description's size, so a limit on their number does not bound the table.
   await rateLimiter.consume({
-    name: 'description_kib_per_address',
+    name: 'descriptionKibPerAddress',
     key: clientKey,
     cost: Math.ceil(Buffer.byteLength(descriptionJson) / 1024),
     max: limits.descriptionKibPerAddressPerDay,

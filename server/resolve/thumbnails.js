@@ -24,7 +24,7 @@ async function findStoredThumbnail({ database }, { id, item }) {
 async function renderAndStoreThumbnail({ database, media, rateLimiter, limits }, { id, item }) {
   // A failed render is not stored, so repeating its URL would otherwise fetch without limit.
   await rateLimiter.consume({
-    name: 'thumbnail_renders',
+    name: 'thumbnailRenders',
     key: id,
     max: limits.thumbnailRendersPerVideoPerMinute,
     windowMs: MINUTE_MS,
