@@ -1,5 +1,7 @@
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
+import { createAccountSession } from '../../../server/accounts/guests.js';
+import { findPasswordAccount } from '../../../server/accounts/passwords.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { buildEntry, createHistoryClient } from '../history/support/createHistoryClient.js';
 import { assertRefusal } from '../support/assertRefusal.js';
@@ -81,3 +83,16 @@ for (const [route, sendRequest] of Object.entries(HISTORY_REQUESTS)) {
     );
   });
 }
+
+test('a cancel is unauthorized when a sign-in moves its job during it', async () => {
+  const account = await findPasswordAccount(database, (await server.createAccount()).email);
+  const guest = await createTestUser(server);
+  const job = await guest.createJob();
+  let response;
+  await database.transaction().execute(async (trx) => {
+    await createAccountSession(trx, { account, guestId: guest.userId, nowMs: server.clock.now() });
+    response = guest.sendRequest('DELETE', `/jobs/${job.id}`);
+    await waitUntil(isQueryBlocked);
+  });
+  assertRefusal(await response, 401, 'unauthorized');
+});
