@@ -20,6 +20,7 @@ export function createEntryRemoval({ services, stores, undoTimeoutMs = DEFAULT_U
   }
 
   function removeEntry(id) {
+    if (id === stores.history.getState().pendingRemovalId) return;
     commitPendingRemoval();
     stores.history.getState().setPendingRemoval(id);
     undoTimer = setTimeout(commitPendingRemoval, undoTimeoutMs);

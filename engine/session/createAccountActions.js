@@ -1,18 +1,18 @@
 import { AppError, emailSchema } from '@stowreel/contract';
+import { getAccountId } from '../../store/accountSelectors.js';
 
 /** History sync starts by itself when one of these actions changes the session store's user. */
 export function createAccountActions({ services, stores, session, queue, history, sync }) {
   const { api } = services;
-  const getUser = () => stores.session.getState().user;
 
-  async function enterAccount(request) {
+  async function switchToAccount(request) {
     await session.replaceSession(request);
     stores.session.getState().dismissSessionExpired();
   }
 
   async function createAccount({ email, password }) {
     try {
-      await enterAccount((token) => api.upgradeGuest({ token, email, password }));
+      await switchToAccount((token) => api.upgradeGuest({ token, email, password }));
     } catch (error) {
       if (!['email_taken', 'forbidden'].includes(error.code)) throw error;
       // After a lost reply, the account that has `email` is this user's own.
@@ -22,7 +22,7 @@ export function createAccountActions({ services, stores, session, queue, history
   }
 
   function signIn({ email, password }) {
-    return enterAccount((token) => api.logIn({ token, email, password }));
+    return switchToAccount((token) => api.logIn({ token, email, password }));
   }
 
   /** Resolves to false when the user closes the provider's sheet. */
@@ -30,7 +30,7 @@ export function createAccountActions({ services, stores, session, queue, history
     const { nonce } = await session.callApi((token) => api.createNonce({ token }));
     const idToken = await services.signIn.requestIdToken({ provider, nonce });
     if (!idToken) return false;
-    await enterAccount((token) => api.logInWithIdToken({ token, provider, idToken }));
+    await switchToAccount((token) => api.logInWithIdToken({ token, provider, idToken }));
     return true;
   }
 
@@ -39,45 +39,45 @@ export function createAccountActions({ services, stores, session, queue, history
   }
 
   function resetPassword({ email, code, password }) {
-    return enterAccount((token) => api.resetPassword({ token, email, code, password }));
+    return switchToAccount((token) => api.resetPassword({ token, email, code, password }));
   }
 
-  /** An expired session becomes a guest's, and deleting that guest would not delete the account. */
-  function assertSameAccount(expectedUser, userId) {
-    if (expectedUser && !expectedUser.isAnonymous && expectedUser.id !== userId) {
-      throw new AppError('unauthorized', 'The session of the account has ended.');
+  /** A session can expire, or a sign-in finish, after the user has confirmed an action. */
+  function assertSameAccount(expectedAccountId) {
+    if (getAccountId(stores.session.getState()) !== expectedAccountId) {
+      throw new AppError('unauthorized', 'The session no longer belongs to expectedAccountId.');
     }
   }
 
   /** Rejects, before anything is cancelled, when the server or the session is unavailable. */
-  async function confirmCurrentUser() {
-    const expectedUser = getUser();
-    const { user } = await session.refreshProfile();
-    assertSameAccount(expectedUser, user.id);
-    return user;
+  async function confirmAccountId() {
+    const accountId = getAccountId(stores.session.getState());
+    await session.refreshProfile();
+    assertSameAccount(accountId);
+    return accountId;
   }
 
-  async function leaveAccount(user, apiMethod) {
-    await session.replaceSession((token, userId) => {
-      assertSameAccount(user, userId);
+  async function switchToGuest(accountId, apiMethod) {
+    await session.replaceSession((token) => {
+      assertSameAccount(accountId);
       return apiMethod({ token });
     });
     await sync.resetCursor();
   }
 
   async function signOut({ clearLocalHistory }) {
-    const user = await confirmCurrentUser();
+    const accountId = await confirmAccountId();
     await queue.cancelAllDownloads();
     await history.commitPendingRemoval();
     await sync.pushPendingChanges();
-    await leaveAccount(user, api.logOut);
+    await switchToGuest(accountId, api.logOut);
     if (clearLocalHistory) await history.clearLocalHistory();
   }
 
   async function deleteAccount() {
-    const user = await confirmCurrentUser();
+    const accountId = await confirmAccountId();
     await queue.cancelAllDownloads();
-    await leaveAccount(user, api.deleteAccount);
+    await switchToGuest(accountId, api.deleteAccount);
   }
 
   async function refreshServerConfig() {

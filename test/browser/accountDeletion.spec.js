@@ -1,9 +1,15 @@
 import { findUserTables } from '../server/accounts/support/findUserTables.js';
 import { findTablesContaining, listObjectKeys } from '../server/support/storedData.js';
 import { expectNoAxeViolations } from './support/accessibility.js';
-import { createAccount, expectGuest, getField, listServerTitles } from './support/accountSteps.js';
+import {
+  createAccount,
+  endServerSessions,
+  expectGuest,
+  getField,
+  listServerTitles,
+} from './support/accountSteps.js';
 import { expect, test } from './support/fixtures.js';
-import { expectHistoryTitles, getButton } from './support/historySteps.js';
+import { expectHistoryTitles, getButton, syncHistory } from './support/historySteps.js';
 
 async function confirmDeletion(page) {
   await getField(page, 'Type DELETE to confirm').fill('DELETE');
@@ -65,6 +71,20 @@ test('deletion stays disabled until DELETE is typed', async ({ phone, page }) =>
   await getField(page, 'Type DELETE to confirm').fill('DELETE ');
   await expect(getButton(page, 'Delete for good')).toBeEnabled();
   await expectNoAxeViolations(page);
+});
+
+test('an ended session closes the dialog, whose next tap would delete only a guest', async ({
+  phone,
+  page,
+  backend,
+}) => {
+  await createAccount(phone);
+  await syncHistory(phone);
+  await phone.openTab('Settings');
+  await getButton(page, 'Delete account').click();
+  await endServerSessions(backend.server, phone);
+  await confirmDeletion(page);
+  await expect(page.getByText("You're using Stowreel as a guest")).toBeVisible();
 });
 
 test('a guest deletes its server data', async ({ phone, page, backend: { server } }) => {

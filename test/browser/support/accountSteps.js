@@ -56,3 +56,9 @@ export async function listServerTitles(server, phone) {
   const { body } = await server.sendRequest('GET', '/history', { token });
   return body.entries.filter((entry) => !entry.deletedAt).map((entry) => entry.title);
 }
+
+/** Ends every session of the user that `phone` is signed in as, without the app's knowledge. */
+export async function endServerSessions(server, phone) {
+  const { user } = await phone.readCredentials();
+  await server.context.database.deleteFrom('sessions').where('userId', '=', user.id).execute();
+}

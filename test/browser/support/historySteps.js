@@ -51,3 +51,9 @@ export async function openVideoDetail(phone, title) {
   await getHistoryRows(phone.page).filter({ hasText: title }).click();
   await expect(phone.page.getByRole('heading', { name: 'Video details' })).toBeVisible();
 }
+
+export async function syncHistory(phone) {
+  await phone.openTab('History');
+  await getButton(phone.page, 'Sync now').click();
+  await expect(getScreenText(phone.page, 'History is up to date')).toBeVisible();
+}

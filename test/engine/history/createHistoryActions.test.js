@@ -71,6 +71,13 @@ describe('removal with Undo', () => {
     await waitUntil(() => isDeleted(FIRST_ID), { description: 'the deletion' });
   });
 
+  it('can undo an entry that was removed twice', async () => {
+    actions.removeEntry(FIRST_ID);
+    actions.removeEntry(FIRST_ID);
+    actions.undoRemoval();
+    assert.deepEqual(listVisibleIds(), [REMOTE_ID, SECOND_ID, FIRST_ID]);
+  });
+
   it('undoes only the latest of two removals', async () => {
     actions.removeEntry(FIRST_ID);
     actions.removeEntry(SECOND_ID);

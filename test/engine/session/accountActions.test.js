@@ -137,6 +137,13 @@ test('deleteAccount does not report success when the session has ended', async (
   await assert.rejects(runAccountAction(phone, 'deleteAccount'), { code: 'unauthorized' });
 });
 
+test("a guest's deletion spares the account of a sign-in that was still running", async (t) => {
+  const phone = await startSecondPhone(await startSignedInPhone(t));
+  phone.engine.account.signIn(CREDENTIALS);
+  await assert.rejects(runAccountAction(phone, 'deleteAccount'), { code: 'unauthorized' });
+  assert.deepEqual(phone.listCalls('DELETE /account'), []);
+});
+
 test('refreshServerConfig stores what the server offers', async (t) => {
   const phone = await startPhone(t);
   await runAccountAction(phone, 'refreshServerConfig');
