@@ -4,14 +4,16 @@ import { View } from 'react-native';
 import { Toast } from '../components/Toast.jsx';
 import { useServices } from './appContext.js';
 
-const DEFAULT_DURATION_MS = 4000;
+const TOAST_DURATION_MS = 4000;
 
 const CurrentToastContext = createContext(null);
-const ShowToastContext = createContext(null);
+const SetToastContext = createContext(null);
 
-/** Returns `showToast({ message, actionLabel, onAction, durationMs })`. It replaces any other. */
+/** Returns `showToast(message)`, which replaces the current toast. */
 export function useToast() {
-  return useContext(ShowToastContext);
+  const setToast = useContext(SetToastContext);
+  // A new object restarts the timeout when the same message is shown again.
+  return (message) => setToast({ message });
 }
 
 export function ToastProvider({ children }) {
@@ -21,34 +23,28 @@ export function ToastProvider({ children }) {
   useEffect(() => {
     if (!toast) return undefined;
     announcer.announce(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.durationMs ?? DEFAULT_DURATION_MS);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [announcer, toast]);
 
   return (
-    <ShowToastContext value={setToast}>
+    <SetToastContext value={setToast}>
       <CurrentToastContext value={toast}>{children}</CurrentToastContext>
-    </ShowToastContext>
+    </SetToastContext>
   );
 }
 
 /** Draws the toast inside the focused screen, because native modals cover the app's root view. */
 export function ToastOutlet({ bottomInset = 0, children }) {
   const toast = useContext(CurrentToastContext);
-  const showToast = useToast();
   const isFocused = useIsFocused();
-
-  function runAction() {
-    showToast(null);
-    toast.onAction();
-  }
 
   return (
     <>
       {children}
       {toast && isFocused && (
         <View className="absolute end-4 start-4 mb-3" style={{ bottom: bottomInset }}>
-          <Toast message={toast.message} actionLabel={toast.actionLabel} onAction={runAction} />
+          <Toast message={toast.message} />
         </View>
       )}
     </>

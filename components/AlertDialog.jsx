@@ -7,24 +7,22 @@ import { Button } from './Button.jsx';
 import { Icon } from './Icon.jsx';
 import { Overlay } from './Overlay.jsx';
 
-/** Shown while mounted. `actions` are Button props; a button that calls `onClose` follows them. */
+/** Shown while mounted. `action` holds the props of the confirming Button. */
 export function AlertDialog({
   icon,
   title,
   message,
   isDestructive = false,
-  actions = [],
-  closeLabel,
+  action,
   onClose,
   children,
 }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isBusy = actions.some((action) => action.isBusy);
 
   // Closing would not stop an action that is already running.
   function requestClose() {
-    if (!isBusy) onClose();
+    if (!action.isBusy) onClose();
   }
 
   return (
@@ -40,16 +38,14 @@ export function AlertDialog({
             onAccessibilityEscape={requestClose}
             className="w-full max-w-[360px] gap-4 rounded-3xl border border-outline bg-panel p-6"
           >
-            {icon && (
-              <View
-                className={clsx(
-                  'size-14 items-center justify-center self-center rounded-full',
-                  isDestructive ? 'bg-danger-tint' : 'bg-tint',
-                )}
-              >
-                <Icon name={icon} tone={isDestructive ? 'danger' : 'accent'} />
-              </View>
-            )}
+            <View
+              className={clsx(
+                'size-14 items-center justify-center self-center rounded-full',
+                isDestructive ? 'bg-danger-tint' : 'bg-tint',
+              )}
+            >
+              <Icon name={icon} tone={isDestructive ? 'danger' : 'accent'} />
+            </View>
             <View className="gap-2">
               <AppText role="heading" variant="dialogTitle" className="text-center">
                 {title}
@@ -60,17 +56,11 @@ export function AlertDialog({
             </View>
             {children}
             <View className="gap-2">
-              {actions.map((action) => (
-                <Button
-                  key={action.label}
-                  variant={isDestructive ? 'danger' : 'primary'}
-                  {...action}
-                />
-              ))}
+              <Button variant={isDestructive ? 'danger' : 'primary'} {...action} />
               <Button
                 variant="neutral"
-                label={closeLabel ?? t('common.cancel')}
-                disabled={isBusy}
+                label={t('common.cancel')}
+                disabled={action.isBusy}
                 onPress={onClose}
               />
             </View>

@@ -1,16 +1,12 @@
-import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
 import { Icon } from './Icon.jsx';
 
-export function IconButton({ icon, label, tone, className, ...pressableProps }) {
+export function IconButton({ icon, label, tone, ...pressableProps }) {
   return (
     <Pressable
       role="button"
       aria-label={label}
-      className={clsx(
-        'size-11 items-center justify-center rounded-full active:opacity-50',
-        className,
-      )}
+      className="size-11 items-center justify-center rounded-full active:opacity-50"
       {...pressableProps}
     >
       <Icon name={icon} size={22} tone={tone} />

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
 import { AppText } from './AppText.jsx';
 
-/** One of several exclusive choices. Its parent has the `radiogroup` role. */
+/** A selectable choice. With the default `role`, its parent needs the `radiogroup` role. */
 export function Pill({ label, isSelected, className, ...pressableProps }) {
   return (
     <Pressable

@@ -18,7 +18,6 @@ export function SwitchRow({ value, onValueChange, ...rowProps }) {
           onValueChange={onValueChange}
           trackColor={{ false: colors.soft, true: colors.accent }}
           thumbColor="white"
-          activeThumbColor="white"
         />
       }
     />

@@ -9,19 +9,27 @@ const BACKDROP_BLUR_RADIUS = 24;
 const BACKDROP_STYLE = { flex: 1, opacity: 0.6 };
 
 /**
- * `className` sets the size and radius. An icon shows until the image loads, or if it fails.
+ * `className` sets the size and radius. An icon shows until `uri` or `fallbackUri` loads.
  * `isUncropped` fits the whole image, such as a portrait one, over a blurred copy.
  */
-export function Thumbnail({ uri, qualityLabel, durationLabel, isUncropped = false, className }) {
-  const [failedUri, setFailedUri] = useState(null);
-  const hasImage = Boolean(uri) && uri !== failedUri;
+export function Thumbnail({
+  uri,
+  fallbackUri,
+  qualityLabel,
+  durationLabel,
+  isUncropped = false,
+  className,
+}) {
+  const [failedUris, setFailedUris] = useState([]);
+  const shownUri = [uri, fallbackUri].find((candidate) => !failedUris.includes(candidate));
+  const hasImage = Boolean(shownUri);
   const imageProps = {
     accessibilityLabel: '',
-    source: { uri },
-    recyclingKey: uri,
+    source: { uri: shownUri },
+    recyclingKey: shownUri,
     cachePolicy: 'memory',
     style: StyleSheet.absoluteFill,
-    onError: () => setFailedUri(uri),
+    onError: () => setFailedUris([uri, shownUri]),
   };
 
   return (

@@ -6,8 +6,8 @@ import { detectTextDirection } from './textDirection.js';
 export function TitleText({ children, ...textProps }) {
   const { direction } = useTheme();
   const writingDirection = detectTextDirection(children) ?? direction;
-  // React Native resolves textAlign 'right' to the end of the layout direction.
-  const textAlign = writingDirection === direction ? undefined : 'right';
+  // React Native resolves 'left' to the start of the layout direction, and 'right' to its end.
+  const textAlign = writingDirection === 'rtl' && direction === 'ltr' ? 'right' : 'left';
   return (
     <AppText variant="strong" style={{ writingDirection, textAlign }} {...textProps}>
       {children}

@@ -1,9 +1,15 @@
-import { Pressable, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
 import { getTextBasisStyle } from '../style/textBasis.js';
 import { FLOATING_SHADOW } from '../style/theme.js';
 import { AppText } from './AppText.jsx';
 
 export function Toast({ message, actionLabel, onAction }) {
+  // The keyboard covers the bottom of the screen, where a toast is shown.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, [message]);
+
   return (
     <View
       role="status"

@@ -13,6 +13,7 @@ const TILE_CLASSES = 'gap-3 rounded-xl bg-tile p-3';
 export function VideoRow({
   title,
   thumbnailUri,
+  fallbackThumbnailUri,
   qualityLabel,
   durationLabel,
   details = [],
@@ -25,6 +26,7 @@ export function VideoRow({
       <View className="flex-row flex-wrap items-center gap-3">
         <Thumbnail
           uri={thumbnailUri}
+          fallbackUri={fallbackThumbnailUri}
           qualityLabel={qualityLabel}
           durationLabel={durationLabel}
           className="h-16 w-24 rounded-lg"

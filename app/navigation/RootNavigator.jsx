@@ -13,6 +13,8 @@ import { VideoPlayback } from '../video/VideoPlayback.jsx';
 import { TabNavigator } from './TabNavigator.jsx';
 
 const Stack = createNativeStackNavigator();
+// Above the Options sheet, iOS would otherwise present the player as an inset card.
+const PLAYER_OPTIONS = { presentation: 'fullScreenModal' };
 
 export function RootNavigator({ navigationRef }) {
   const { scheme, colors, direction } = useTheme();
@@ -44,7 +46,7 @@ export function RootNavigator({ navigationRef }) {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenOptions={pageOptions} screenLayout={renderWithToast}>
           <Stack.Screen name="VideoDetail" component={VideoDetail} />
-          <Stack.Screen name="Player" component={VideoPlayback} />
+          <Stack.Screen name="Player" component={VideoPlayback} options={PLAYER_OPTIONS} />
         </Stack.Group>
         <Stack.Group screenOptions={sheetOptions} screenLayout={renderWithToast}>
           <Stack.Screen name="Options" component={OptionsSheet} />

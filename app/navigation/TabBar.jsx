@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TabButton } from '../../components/TabButton.jsx';
-import { countUnfinishedDownloads } from '../../store/selectors.js';
+import { countUnfinishedDownloads, isFailedDownload } from '../../store/selectors.js';
 import { useDownloads, useFormatters } from '../appContext.js';
 
 const TABS = {
@@ -17,9 +17,7 @@ function useDownloadsBadge() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const unfinishedCount = useDownloads(({ items }) => countUnfinishedDownloads(items));
-  const failedCount = useDownloads(
-    ({ items }) => items.filter(({ state }) => state === 'failed').length,
-  );
+  const failedCount = useDownloads(({ items }) => items.filter(isFailedDownload).length);
   const isBadgeAlert = unfinishedCount === 0;
   const count = isBadgeAlert ? failedCount : unfinishedCount;
   if (count === 0) return null;

@@ -6,6 +6,7 @@ import { HistoryTab } from '../tabs/history/HistoryTab.jsx';
 import { HomeTab } from '../tabs/home/HomeTab.jsx';
 import { SettingsTab } from '../tabs/settings/SettingsTab.jsx';
 import { ToastOutlet } from '../ToastProvider.jsx';
+import { ForeignEntriesNotice } from './ForeignEntriesNotice.jsx';
 import { SessionExpiredNotice } from './SessionExpiredNotice.jsx';
 import { TabBar } from './TabBar.jsx';
 
@@ -19,6 +20,7 @@ function renderBottomArea({ state, navigation }) {
       <SessionExpiredNotice
         onSignIn={() => navigation.navigate('Account', { stepName: 'signIn' })}
       />
+      <ForeignEntriesNotice />
       {!isDownloadsFocused && (
         <RunningDownloadCard onOpen={() => navigation.navigate('Downloads')} />
       )}

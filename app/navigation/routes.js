@@ -3,6 +3,11 @@ export function openTab(navigation, screen) {
   navigation.navigate('Tabs', { screen }, { pop: true });
 }
 
+/** The second tap of a double tap must not close the screen below as well. */
+export function closeScreen(navigation) {
+  if (navigation.isFocused()) navigation.goBack();
+}
+
 export function hasSeveralVideos(videoInfo) {
   return videoInfo.items?.length > 1;
 }

@@ -1,21 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { VideoRow } from '../../components/VideoRow.jsx';
-import { useEngine, useFormatters } from '../appContext.js';
+import { useEntryRowProps } from './useEntryRowProps.js';
 
-/** A short form of a history entry, which opens its Video detail. */
+/** A history entry outside the History tab: without its site, and not removable. */
 export function SavedVideoRow({ entry }) {
-  const navigation = useNavigation();
-  const engine = useEngine();
-  const { formatDay, formatDetails, formatQuality, formatSize, formatVideoDuration } =
-    useFormatters();
-  return (
-    <VideoRow
-      title={entry.title}
-      thumbnailUri={engine.history.getThumbnailUri(entry)}
-      qualityLabel={formatQuality(entry)}
-      durationLabel={formatVideoDuration(entry.durationSec)}
-      details={[formatDetails([formatSize(entry.sizeBytes), formatDay(entry.savedAt)])]}
-      onPress={() => navigation.navigate('VideoDetail', { entryId: entry.id })}
-    />
-  );
+  const rowProps = useEntryRowProps(entry);
+  return <VideoRow {...rowProps} />;
 }

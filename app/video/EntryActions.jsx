@@ -18,7 +18,7 @@ export function EntryActions({ entry }) {
 
   async function copyLink() {
     await clipboard.writeText(entry.sourceUrl);
-    showToast({ message: t('video.linkCopied') });
+    showToast(t('video.linkCopied'));
   }
 
   return (

@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader.jsx';
 import { Thumbnail } from '../../components/Thumbnail.jsx';
 import { TitleText } from '../../components/TitleText.jsx';
 import { useEngine, useFormatters, useHistory } from '../appContext.js';
-import { openTab } from '../navigation/routes.js';
+import { closeScreen, openTab } from '../navigation/routes.js';
 import { HistoryLoadState } from '../tabs/history/HistoryLoadState.jsx';
 import { EntryActions } from './EntryActions.jsx';
 import { EntryFacts } from './EntryFacts.jsx';
@@ -27,6 +27,7 @@ function EntryContent({ entry, onRemove }) {
     <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
       <View className="gap-4 px-4 pb-6">
         <Thumbnail
+          isUncropped
           uri={engine.history.getThumbnailUri(entry)}
           durationLabel={formatVideoDuration(entry.durationSec)}
           className="aspect-video w-full rounded-xl"
@@ -76,7 +77,7 @@ export function VideoDetail({ navigation, route }) {
 
   return (
     <Screen>
-      <ScreenHeader title={t('video.title')} onBack={() => navigation.goBack()} />
+      <ScreenHeader title={t('video.title')} onBack={() => closeScreen(navigation)} />
       {renderBody()}
     </Screen>
   );

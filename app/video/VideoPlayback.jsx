@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen.jsx';
 import { TitleText } from '../../components/TitleText.jsx';
 import { ThemeProvider, useTheme } from '../../style/ThemeProvider.jsx';
 import { useSettings } from '../appContext.js';
+import { closeScreen } from '../navigation/routes.js';
 import { useAnnouncement } from '../useAnnouncement.js';
 
 function VideoSurface({ uri }) {
@@ -49,7 +50,7 @@ export function VideoPlayback({ navigation, route }) {
             icon="arrow-left"
             tone="accent"
             label={t('common.back')}
-            onPress={() => navigation.goBack()}
+            onPress={() => closeScreen(navigation)}
           />
           <TitleText role="heading" numberOfLines={2} className="flex-1">
             {title}

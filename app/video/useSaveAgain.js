@@ -8,7 +8,7 @@ export function useSaveAgain(entry) {
   const engine = useEngine();
 
   return useAsyncAction(async () => {
-    const videoInfo = await engine.analyseLink(entry.sourceUrl, { item: entry.item });
+    const videoInfo = await engine.analyseEntry(entry);
     if (navigation.isFocused()) navigation.navigate('Options', { videoInfo });
   });
 }

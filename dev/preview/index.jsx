@@ -11,6 +11,12 @@ const settings = window.previewSettings ?? {
   issuerUrl: process.env.EXPO_PUBLIC_ISSUER_URL,
 };
 
+// expo-video's web player drops the promise of play(), which rejects when the player closes early.
+window.addEventListener('unhandledrejection', (event) => {
+  if (event.reason?.message?.startsWith('The play() request was interrupted'))
+    event.preventDefault();
+});
+
 createBrowserServices(settings).then((services) => {
   const App = createApp(services);
   const languageTag = selectLanguageTag(services.locale.getLanguageTags());

@@ -12,6 +12,16 @@ input:focus {
   visibility: hidden;
 }
 
+/* A phone mirrors the alignment of Text in a right-to-left layout. */
+[dir='rtl'] [style*='text-align: left']:not(input) {
+  text-align: right !important;
+}
+
+/* A phone applies thumbColor to both states of a switch. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 @media (min-width: 600px) {
   html {
     display: grid;

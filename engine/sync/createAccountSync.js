@@ -32,28 +32,25 @@ export function createAccountSync({ services, stores, session, accountId }) {
     return record?.deletedAt === null && isForeignRecord(record, accountId);
   }
 
-  async function listForeignIds() {
+  async function adoptForeignEntries() {
     await loadHistory();
-    return scope
+    const ids = scope
       .listRecords()
       .filter(isForeignEntry)
       .map(({ id }) => id);
+    await scope.updateRecords(ids, (record) =>
+      isForeignEntry(record)
+        ? { ...record, accountId, isPending: true, pendingThumbnail: 'upload' }
+        : record,
+    );
   }
 
   return {
     accountId,
     pushPendingChanges,
+    adoptForeignEntries,
     requestSync: entryTask.requestRun,
     hasChangesToPush: () => hasChangesToPush(scope),
-    countForeignEntries: async () => (await listForeignIds()).length,
-
-    async adoptForeignEntries() {
-      await scope.updateRecords(await listForeignIds(), (record) =>
-        isForeignEntry(record)
-          ? { ...record, accountId, isPending: true, pendingThumbnail: 'upload' }
-          : record,
-      );
-    },
 
     close() {
       [scope, entryTask, uploadTask, downloadTask].forEach((part) => part.close());

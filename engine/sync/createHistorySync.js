@@ -63,9 +63,7 @@ export function createHistorySync({ services, stores, session }) {
       return stores.history.getState().saveSyncCursor(null);
     },
 
-    /** Counts the entries on this phone that belong to another account. */
-    countForeignEntries: async () => getAccountSync()?.countForeignEntries() ?? 0,
-
+    /** Adds the entries that belong to another account to the current one. */
     adoptForeignEntries: async () => getAccountSync()?.adoptForeignEntries(),
   };
 }

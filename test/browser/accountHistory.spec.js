@@ -2,7 +2,6 @@ import { VIDEOS } from '../../dev/site/catalog.js';
 import { buildEntry } from '../store/history/support/buildEntry.js';
 import { expectNoAxeViolations } from './support/accessibility.js';
 import {
-  buildCredentials,
   createAccount,
   expectGuest,
   listServerTitles,
@@ -15,7 +14,7 @@ import {
   expectHistoryTitles,
   expectLoadedThumbnailCount,
   getButton,
-  getScreenText,
+  syncHistory,
 } from './support/historySteps.js';
 
 async function signOut({ page }, { clearsHistory = false } = {}) {
@@ -23,12 +22,6 @@ async function signOut({ page }, { clearsHistory = false } = {}) {
   await page.getByRole('switch', { name: 'Clear history on this phone' }).setChecked(clearsHistory);
   await getButton(page.getByRole('dialog'), 'Sign out').click();
   await expectGuest(page);
-}
-
-async function syncHistory(phone) {
-  await phone.openTab('History');
-  await getButton(phone.page, 'Sync now').click();
-  await expect(getScreenText(phone.page, 'History is up to date')).toBeVisible();
 }
 
 test('Acceptance 9: Guest with 3 history entries creates an account, and a second phone shows the same 3', async ({
@@ -95,6 +88,14 @@ test.describe('an account with one entry', () => {
     await expectHistoryTitles(phone.page, ['Video 1']);
   });
 
+  test('the next account is still asked about the entry after a relaunch', async () => {
+    await signOut(phone);
+    await createAccount(phone);
+    await phone.page.reload();
+    await expect(phone.page.getByRole('status')).toContainText('came from another account');
+    await expectNoAxeViolations(phone.page);
+  });
+
   const EXPECTED_TITLES_BY_ANSWER = {
     'Keep on this phone only': [],
     'Add to this account': ['Video 1'],
@@ -102,9 +103,9 @@ test.describe('an account with one entry', () => {
   for (const [answer, expectedTitles] of Object.entries(EXPECTED_TITLES_BY_ANSWER)) {
     test(`the next account is asked about the entry: ${answer}`, async ({ backend }) => {
       await signOut(phone);
-      await submitCredentials(phone, 'Create account', buildCredentials());
-      await expect(phone.page.getByRole('dialog')).toContainText('came from another account');
+      await createAccount(phone);
       await getButton(phone.page, answer).click();
+      await expect(getButton(phone.page, answer)).toBeHidden();
       await syncHistory(phone);
       await expectHistoryTitles(phone.page, ['Video 1']);
       expect(await listServerTitles(backend.server, phone)).toEqual(expectedTitles);

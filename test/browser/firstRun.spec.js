@@ -1,3 +1,4 @@
+import { expectNoAxeViolations } from './support/accessibility.js';
 import { expect, test } from './support/fixtures.js';
 
 test('the responsible-use notice shows only once', async ({ launchPhone }) => {
@@ -34,6 +35,7 @@ test('unreadable storage shows a failure view whose Retry starts the app', async
   });
   await page.reload();
   await expect(page.getByRole('heading', { name: "Stowreel couldn't start" })).toBeVisible();
+  await expectNoAxeViolations(page);
 
   await page.evaluate(() => {
     window.restoreStorage();

@@ -1,7 +1,9 @@
 import { startTestServer } from '../server/support/startTestServer.js';
-import { createAccount } from './support/accountSteps.js';
+import { createAccount, endServerSessions } from './support/accountSteps.js';
 import { readRemainingQuota, spendQuota } from './support/downloads.js';
 import { expect, test } from './support/fixtures.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 test('Paste keeps only the link of the copied text', async ({ phone, page, site }) => {
   const copiedText = `Look at this!\n(${site.links.ladder}).`;
@@ -75,15 +77,26 @@ test('the cached quota rolls over while Home stays open offline', async ({
   await expect(page.getByText('10 of 10 left today')).toBeVisible();
 });
 
+test("a phone whose clock is days ahead shows the server's quota", async ({
+  phone,
+  page,
+  backend,
+}) => {
+  await spendQuota(phone, backend, 3);
+  await page.clock.setSystemTime(Date.now() + 3 * DAY_MS);
+
+  await page.reload();
+
+  await expect(page.getByText('7 of 10 left today')).toBeVisible();
+});
+
 test('an account whose session ends is told that it is a guest again', async ({
   phone,
   page,
   backend,
 }) => {
   await createAccount(phone);
-  const { user } = await phone.readCredentials();
-  const { database } = backend.server.context;
-  await database.deleteFrom('sessions').where('userId', '=', user.id).execute();
+  await endServerSessions(backend.server, phone);
 
   await page.reload();
 

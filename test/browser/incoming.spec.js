@@ -75,3 +75,18 @@ test('a notification tap closes an open sheet and shows Downloads', async ({ pho
 
   await expect(phone.getTab('Downloads')).toHaveAttribute('aria-selected', 'true');
 });
+
+test('a share received offline shows no error once the network is back', async ({
+  phone,
+  page,
+  site,
+}) => {
+  await phone.setOffline(true);
+  await Promise.all([page.waitForEvent('requestfailed'), shareText(phone, site.links.direct)]);
+  await expect(phone.analyseButton).toHaveAttribute('aria-busy', 'false');
+
+  await phone.setOffline(false);
+
+  await expect(phone.analyseButton).toBeEnabled();
+  await expect(page.getByRole('alert')).toBeHidden();
+});

@@ -15,7 +15,7 @@ test.describe('a video saved on this phone', () => {
 
   test.beforeEach(({ phone, site }) => phone.saveVideo(site.links.portrait));
 
-  test('is listed with its picture and plays while offline', async ({ phone, page }) => {
+  test('is listed with its thumbnail and plays while offline', async ({ phone, page }) => {
     await phone.setOffline(true);
     await phone.openTab('History');
     await expectLoadedThumbnailCount(page, 1);
@@ -23,6 +23,25 @@ test.describe('a video saved on this phone', () => {
     await getButton(page, 'Play').click();
     await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
     await expectNoAxeViolations(page);
+  });
+
+  test('has its portrait thumbnail shown whole', async ({ phone, page }) => {
+    await openVideoDetail(phone, title);
+    await expect(page.locator('img:visible').last()).toHaveCSS('object-fit', 'contain');
+  });
+
+  test('can leave the player before playback starts', async ({ phone, page }) => {
+    await openVideoDetail(phone, title);
+    // A MediaSource without data keeps the promise of play() pending.
+    await page.evaluate(() => {
+      const stalledUrl = URL.createObjectURL(new MediaSource());
+      URL.createObjectURL = () => stalledUrl;
+    });
+    await getButton(page, 'Play').click();
+    await expect(page.locator('video')).toHaveJSProperty('paused', false);
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Play').click({ trial: true });
+    expect(await page.pageErrors()).toEqual([]);
   });
 
   test('is shared as its gallery file', async ({ phone, page }) => {
@@ -90,7 +109,11 @@ test.describe('an entry without a gallery file', () => {
   });
 
   test('Save again opens the Options sheet for the same video', async ({ launchPhone, site }) => {
-    const phone = await openEntry(launchPhone, { sourceUrl: site.links.playlist, item: 2 });
+    const phone = await openEntry(launchPhone, {
+      sourceUrl: site.links.playlist,
+      item: 2,
+      videoKey: null,
+    });
     await getButton(phone.page, 'Save again').click();
     await expect(phone.optionsSheet).toContainText(VIDEOS.portrait.title);
   });

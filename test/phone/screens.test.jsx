@@ -1,44 +1,24 @@
-import 'react-native-gesture-handler/jestSetup';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking, RefreshControl, StyleSheet } from 'react-native';
-import BackgroundService from 'react-native-background-actions';
-import { createApp } from '../../app/createApp.jsx';
-import { createDeviceServices } from '../../services/createDeviceServices.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { Keyboard, Linking, RefreshControl, StyleSheet } from 'react-native';
+import { ACCENTS } from '../../style/theme.js';
 import { device, isAndroid } from './support/device.js';
 import { androidTest } from './support/platformTests.js';
+import {
+  chooseDefaultQuality,
+  launchApp,
+  openAccountSheet,
+  openHome,
+  openSavedVideo,
+  performAction,
+  SHARED_TEXT,
+  startDownload,
+  TAB_ROLE,
+  tapControl,
+  VIDEO_LINK,
+} from './support/screenSteps.jsx';
 import { server, VIDEO_BYTES } from './support/server.js';
-import { advanceSeconds, openAppLink, shareToApp, tapNotification } from './support/userActions.js';
-
-jest.mock('../../style/global.css', () => ({}));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-// FlashList draws no row until it has measured a size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const measureWindow = () => ({ x: 0, y: 0, width: 400, height: 900 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: measureWindow,
-    measureFirstChildLayout: measureWindow,
-    measureItemLayout: () => ({ ...measureWindow(), height: 100 }),
-  };
-});
-
-const TAB_ROLE = isAndroid ? 'tab' : 'button';
-const VIDEO_LINK = 'https://videos.test/watch?title=Clip';
-const SHARED_TEXT = { shareType: 'text', value: `Watch this: ${VIDEO_LINK}` };
-
-async function performAction(action, seconds = 1) {
-  await act(async () => action());
-  await act(() => advanceSeconds(seconds));
-}
-
-const tapControl = (role, name) =>
-  performAction(() => {
-    fireEvent.press(screen.getByRole(role, { name }));
-  });
+import { openAppLink, shareToApp } from './support/userActions.js';
 
 /** Returns the `direction` style that `element` inherits, which overrides the system's. */
 function getInheritedDirection(element) {
@@ -46,42 +26,6 @@ function getInheritedDirection(element) {
     StyleSheet.flatten(element.props.style)?.direction ?? getInheritedDirection(element.parent)
   );
 }
-
-async function launchApp() {
-  const App = createApp(createDeviceServices());
-  render(<App />);
-  await act(() => advanceSeconds(1));
-}
-
-async function openHome() {
-  await launchApp();
-  await tapControl('button', 'I understand');
-}
-
-async function startDownload() {
-  fireEvent.changeText(screen.getByLabelText('Video link'), VIDEO_LINK);
-  await tapControl('button', 'Analyse');
-  await tapControl('button', /720p/);
-}
-
-async function openSavedVideo() {
-  await openHome();
-  await startDownload();
-  await act(() => advanceSeconds(10));
-  await performAction(() => tapNotification(device.postedNotifications.at(-1)));
-}
-
-async function chooseDefaultQuality() {
-  await tapControl(TAB_ROLE, 'Settings');
-  await tapControl('radio', '720p');
-}
-
-async function openAccountSheet() {
-  await tapControl(TAB_ROLE, 'Settings');
-  await tapControl('button', 'Create account / Sign in');
-}
-
-afterEach(() => BackgroundService.stop());
 
 androidTest('Acceptance 7: Android 8 phone, permission denied shows a Settings link', async () => {
   device.apiLevel = 26;
@@ -181,3 +125,63 @@ test.each([
     expect(getInheritedDirection(screen.getByText(acceptLabel))).toBe(direction);
   },
 );
+
+test('a Latin title aligns with the start of a right-to-left layout', async () => {
+  device.languageTags = ['ar-EG'];
+  shareToApp(SHARED_TEXT);
+  await launchApp();
+  await tapControl('button', 'فهمت');
+  expect(screen.getByText('Clip')).toHaveStyle({ writingDirection: 'ltr', textAlign: 'left' });
+});
+
+test('a new accent reaches the native styles of a mounted screen', async () => {
+  await openHome();
+  await tapControl(TAB_ROLE, 'Settings');
+  await tapControl('radio', 'Teal');
+  expect(screen.getByRole('radio', { name: 'Ask' })).toHaveStyle({
+    backgroundColor: ACCENTS.teal.light,
+  });
+});
+
+test('a dialog does not cover the sheet that a share opens', async () => {
+  await openHome();
+  await tapControl(TAB_ROLE, 'Settings');
+  await tapControl('button', 'Delete my server data');
+  await performAction(() => shareToApp(SHARED_TEXT));
+  expect(screen.queryByText('Delete for good', { includeHiddenElements: true })).toBeNull();
+});
+
+test('the keyboard does not cover Undo', async () => {
+  await openSavedVideo();
+  await tapControl('button', 'Back');
+  await performAction(() => fireEvent(screen.getByTestId('history-row'), 'longPress'));
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await tapControl('button', 'Remove from history');
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test("a download shows its stored thumbnail when the server's fails to load", async () => {
+  await openHome();
+  await startDownload();
+  await performAction(() => fireEvent(screen.UNSAFE_getByType(Image), 'error'));
+  const { uri } = screen.UNSAFE_getByType(Image).props.source;
+  expect(device.files.has(uri.replace('file://', ''))).toBe(true);
+});
+
+test('a download is saved after React is unmounted', async () => {
+  await openHome();
+  await startDownload();
+  await performAction(() => screen.unmount(), 10);
+  expect(device.galleryVideos).toHaveLength(1);
+});
+
+test('a double tap on Close closes only the sheet', async () => {
+  await openSavedVideo();
+  await tapControl('button', 'Save again');
+  const closeButton = screen.getByRole('button', { name: 'Close' });
+  await performAction(() => {
+    fireEvent.press(closeButton);
+    fireEvent.press(closeButton);
+  });
+  expect(screen.getByText('Video details')).toBeOnTheScreen();
+});

@@ -1,55 +1,37 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SheetFrame } from '../../../components/SheetFrame.jsx';
 import { ignoreFailure } from '../../../engine/ignoreFailure.js';
 import { useEngine } from '../../appContext.js';
-import { useToast } from '../../ToastProvider.jsx';
+import { closeScreen } from '../../navigation/routes.js';
 import { AccountSteps } from './AccountSteps.jsx';
-import { AdoptionQuestion, DiscardQuestion } from './QuestionSheets.jsx';
+import { DiscardConfirmation } from './DiscardConfirmation.jsx';
 import { useAccountForm } from './useAccountForm.js';
+import { useHasAccount } from './useHasAccount.js';
 
 export function AccountSheet({ navigation, route }) {
   const { t } = useTranslation();
   const engine = useEngine();
-  const showToast = useToast();
-  // Null until the user has signed in.
-  const [foreignEntryCount, setForeignEntryCount] = useState(null);
+  const hasAccount = useHasAccount();
+  const isFocused = useIsFocused();
   const [blockedAction, setBlockedAction] = useState(null);
-
-  function closeSheet() {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
-  async function finishSignIn(message) {
-    // While history is unreadable nothing syncs, so there is nothing to ask.
-    const entryCount = await engine.sync.countForeignEntries().catch(() => 0);
-    // A toast would cover the buttons of the question.
-    showToast(entryCount === 0 ? { message } : null);
-    setForeignEntryCount(entryCount);
-  }
-
-  const accountForm = useAccountForm({
-    initialStepName: route.params?.stepName ?? 'create',
-    onSignedIn: finishSignIn,
-  });
-  const hasUnsentText = accountForm.form.formState.isDirty && foreignEntryCount === null;
+  const accountForm = useAccountForm(route.params?.stepName ?? 'create');
+  const hasUnsentText = accountForm.form.formState.isDirty && !hasAccount;
   usePreventRemove(hasUnsentText, ({ data }) => setBlockedAction(data.action));
 
   useEffect(() => {
     ignoreFailure(engine.account.refreshServerConfig());
   }, [engine]);
 
+  // `goBack` closes the top screen, and a share can have opened another one above this sheet.
   useEffect(() => {
-    if (foreignEntryCount === 0) navigation.goBack();
-  }, [foreignEntryCount, navigation]);
+    if (hasAccount && isFocused) navigation.goBack();
+  }, [hasAccount, isFocused, navigation]);
 
-  if (foreignEntryCount > 0) {
-    return <AdoptionQuestion entryCount={foreignEntryCount} onClose={closeSheet} />;
-  }
   if (blockedAction) {
     return (
-      <DiscardQuestion
+      <DiscardConfirmation
         onDiscard={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />
@@ -58,9 +40,9 @@ export function AccountSheet({ navigation, route }) {
   return (
     <SheetFrame
       title={accountForm.step.isReset ? t('account.resetTitle') : t('account.title')}
-      onClose={closeSheet}
+      onClose={() => closeScreen(navigation)}
     >
-      <AccountSteps accountForm={accountForm} onSignedIn={finishSignIn} />
+      <AccountSteps accountForm={accountForm} />
     </SheetFrame>
   );
 }

@@ -7,7 +7,7 @@ import { useSession } from '../../appContext.js';
 import { ProviderButtons } from './ProviderButtons.jsx';
 import { StepForm } from './StepForm.jsx';
 
-export function AccountSteps({ accountForm, onSignedIn }) {
+export function AccountSteps({ accountForm }) {
   const { form, step, stepName, showStep, submitForm } = accountForm;
   const { t } = useTranslation();
   const isMailUnavailable = useSession((session) => session.serverConfig?.mailAvailable === false);
@@ -42,7 +42,7 @@ export function AccountSteps({ accountForm, onSignedIn }) {
       {stepName === 'signIn' && (
         <View className="-my-2">{renderStepLink(t('account.forgotPassword'), 'requestCode')}</View>
       )}
-      <ProviderButtons onSignedIn={onSignedIn} />
+      <ProviderButtons />
     </>
   );
 }

@@ -33,7 +33,7 @@ export function DeletionDialog({ userKind, onClose }) {
   const isConfirmed = typedText.trim() === CONFIRMATION_WORD;
   const { runAction, isBusy, errorMessage } = useAsyncAction(async () => {
     await engine.account.deleteAccount();
-    showToast({ message: t(sentenceKeys.success) });
+    showToast(t(sentenceKeys.success));
     onClose();
   });
 
@@ -43,9 +43,12 @@ export function DeletionDialog({ userKind, onClose }) {
       icon="trash-2"
       title={t(sentenceKeys.title)}
       message={t(sentenceKeys.message)}
-      actions={[
-        { label: t('account.deleteConfirm'), disabled: !isConfirmed, isBusy, onPress: runAction },
-      ]}
+      action={{
+        label: t('account.deleteConfirm'),
+        disabled: !isConfirmed,
+        isBusy,
+        onPress: runAction,
+      }}
       onClose={onClose}
     >
       <UnfinishedDownloadsNotice />

@@ -6,6 +6,7 @@ import { NoticeBox } from '../../../components/NoticeBox.jsx';
 import { ProviderButton } from '../../../components/ProviderButton.jsx';
 import { describeError } from '../../../locales/describeError.js';
 import { useEngine, useServices, useSession } from '../../appContext.js';
+import { useToast } from '../../ToastProvider.jsx';
 import { useAnnouncement } from '../../useAnnouncement.js';
 
 const LABEL_KEYS = { google: 'account.providers.google', apple: 'account.providers.apple' };
@@ -23,9 +24,10 @@ function useProviders() {
   return phoneProviders.filter((provider) => serverProviders?.includes(provider));
 }
 
-export function ProviderButtons({ onSignedIn }) {
+export function ProviderButtons() {
   const { t } = useTranslation();
   const engine = useEngine();
+  const showToast = useToast();
   const providers = useProviders();
   const [busyProvider, setBusyProvider] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
@@ -37,7 +39,7 @@ export function ProviderButtons({ onSignedIn }) {
     setErrorMessage(null);
     try {
       const isSignedIn = await engine.account.signInWithProvider(provider);
-      if (isSignedIn) await onSignedIn(t('account.signedIn'));
+      if (isSignedIn) showToast(t('account.signedIn'));
     } catch (error) {
       // The usual sentence for this code is about a password.
       const isRejected = error.code === 'invalid_credentials';

@@ -16,7 +16,7 @@ export function SignOutDialog({ onClose }) {
   const [clearLocalHistory, setClearLocalHistory] = useState(false);
   const { runAction, isBusy, errorMessage } = useAsyncAction(async () => {
     await engine.account.signOut({ clearLocalHistory });
-    showToast({ message: t('account.signedOut') });
+    showToast(t('account.signedOut'));
     onClose();
   });
 
@@ -25,7 +25,7 @@ export function SignOutDialog({ onClose }) {
       icon="log-out"
       title={t('account.signOutTitle')}
       message={t('account.signOutMessage')}
-      actions={[{ label: t('account.signOut'), isBusy, onPress: runAction }]}
+      action={{ label: t('account.signOut'), isBusy, onPress: runAction }}
       onClose={onClose}
     >
       <View className="border-y border-divider">

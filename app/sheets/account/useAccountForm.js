@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { describeError } from '../../../locales/describeError.js';
 import { useEngine } from '../../appContext.js';
+import { useToast } from '../../ToastProvider.jsx';
 import { FORM_STEPS } from './formSteps.js';
 
 const EMPTY_VALUES = { email: '', password: '', code: '' };
@@ -25,9 +26,10 @@ function describeIssue(t, { path: [field], code, input }) {
 }
 
 /** One form serves every step, so typed text survives a change of step. */
-export function useAccountForm({ initialStepName, onSignedIn }) {
+export function useAccountForm(initialStepName) {
   const { t } = useTranslation();
   const engine = useEngine();
+  const showToast = useToast();
   const [stepName, setStepName] = useState(initialStepName);
   const step = FORM_STEPS[stepName];
   const form = useForm({
@@ -55,7 +57,7 @@ export function useAccountForm({ initialStepName, onSignedIn }) {
       form.reset({ ...EMPTY_VALUES, email: values.email }, { keepDefaultValues: true });
       setStepName(step.nextStep);
     } else {
-      await onSignedIn(t(step.successKey));
+      showToast(t(step.successKey));
     }
   }
 

@@ -6,6 +6,7 @@ import { SheetFrame } from '../../../components/SheetFrame.jsx';
 import { Thumbnail } from '../../../components/Thumbnail.jsx';
 import { TitleText } from '../../../components/TitleText.jsx';
 import { useEngine, useFormatters, useHistory } from '../../appContext.js';
+import { closeScreen } from '../../navigation/routes.js';
 import { RequestNotice } from '../RequestNotice.jsx';
 import { useDownloadRequest } from '../useDownloadRequest.js';
 import { AlreadySavedNotice } from './AlreadySavedNotice.jsx';
@@ -25,7 +26,7 @@ export function OptionsSheet({ navigation, route }) {
   }
 
   return (
-    <SheetFrame title={t('options.title')} onClose={navigation.goBack}>
+    <SheetFrame title={t('options.title')} onClose={() => closeScreen(navigation)}>
       <Thumbnail
         isUncropped
         uri={videoInfo.thumbnailUrl}

@@ -1,4 +1,3 @@
-import { QUALITIES } from '@stowreel/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { Button } from '../../../components/Button.jsx';
 import { PillGroup } from '../../../components/PillGroup.jsx';
 import { useEngine, useFormatters, useSettings } from '../../appContext.js';
 import { useAnnouncement } from '../../useAnnouncement.js';
+import { useQualityLabels } from '../../useQualityLabels.js';
 import { SeeSizesButton } from './SeeSizesButton.jsx';
 
 // Sizes are unknown here, so the picker does not start at the largest files.
@@ -15,14 +15,12 @@ const INITIAL_QUALITY = '720p';
 export function PickerFooter({ videoInfo, selectedItems, request }) {
   const { t } = useTranslation();
   const { downloads } = useEngine();
-  const { formatDetails, formatQuality } = useFormatters();
+  const { formatDetails } = useFormatters();
   const defaultQuality = useSettings((settings) => settings.defaultQuality);
   const [quality, setQuality] = useState(
     defaultQuality === 'ask' ? INITIAL_QUALITY : defaultQuality,
   );
-  const qualityLabels = Object.fromEntries(
-    QUALITIES.map((value) => [value, formatQuality({ quality: value })]),
-  );
+  const qualityLabels = useQualityLabels();
 
   const { quota, blocker, isSubmitting, submitRequest } = request;
   const count = selectedItems.length;

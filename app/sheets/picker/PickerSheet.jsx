@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { SheetFrame } from '../../../components/SheetFrame.jsx';
 import { useFormatters } from '../../appContext.js';
+import { closeScreen } from '../../navigation/routes.js';
 import { RequestNotice } from '../RequestNotice.jsx';
 import { useDownloadRequest } from '../useDownloadRequest.js';
 import { PickerFooter } from './PickerFooter.jsx';
@@ -30,7 +31,7 @@ export function PickerSheet({ navigation, route }) {
   return (
     <SheetFrame
       title={t('options.picker.title')}
-      onClose={navigation.goBack}
+      onClose={() => closeScreen(navigation)}
       footer={
         <PickerFooter videoInfo={videoInfo} selectedItems={selectedItems} request={request} />
       }

@@ -20,7 +20,7 @@ export function SeeSizesButton({ sourceUrl, item }) {
       const videoInfo = await engine.analyseLink(sourceUrl, { item });
       if (navigation.isFocused()) navigation.replace('Options', { videoInfo });
     } catch (error) {
-      showToast({ message: describeError(t, error) });
+      showToast(describeError(t, error));
     } finally {
       setIsBusy(false);
     }

@@ -9,7 +9,7 @@ import { Thumbnail } from '../../../components/Thumbnail.jsx';
 import { TitleText } from '../../../components/TitleText.jsx';
 import { isActiveDownload, isUnfinishedDownload } from '../../../store/selectors.js';
 import { FLOATING_SHADOW } from '../../../style/theme.js';
-import { useDownloads, useFormatters } from '../../appContext.js';
+import { useDownloads, useFormatters, useServices } from '../../appContext.js';
 import { useDownloadStatus } from './useDownloadStatus.js';
 import { usePauseControl } from './usePauseControl.js';
 
@@ -25,6 +25,7 @@ function selectShownDownload({ items }) {
 
 function DownloadCard({ download, otherCount, onOpen }) {
   const { t } = useTranslation();
+  const { thumbnails } = useServices();
   const { formatDetails, formatPercent } = useFormatters();
   const { label, icon, tone, isIdle, fraction } = useDownloadStatus(download);
   const pauseControl = usePauseControl(download);
@@ -42,7 +43,11 @@ function DownloadCard({ download, otherCount, onOpen }) {
         className="flex-1 flex-row items-center gap-3 p-2 active:opacity-70"
         onPress={onOpen}
       >
-        <Thumbnail uri={download.thumbnailUrl} className="size-12 rounded-lg" />
+        <Thumbnail
+          uri={download.thumbnailUrl}
+          fallbackUri={thumbnails.getThumbnailUri(download.id)}
+          className="size-12 rounded-lg"
+        />
         <View className="flex-1">
           <TitleText variant="label" numberOfLines={1}>
             {download.title}

@@ -1,22 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RemovableVideoRow } from '../../../components/RemovableVideoRow.jsx';
 import { useEngine, useFormatters } from '../../appContext.js';
+import { useEntryRowProps } from '../useEntryRowProps.js';
 
 export const EntryRow = memo(function EntryRowContent({ entry, isRevealed, setRevealedId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const engine = useEngine();
-  const {
-    formatAddress,
-    formatDay,
-    formatDetails,
-    formatQuality,
-    formatSize,
-    formatVideoDuration,
-  } = useFormatters();
+  const { formatAddress } = useFormatters();
+  const rowProps = useEntryRowProps(entry);
 
   function removeEntry() {
     setRevealedId(null);
@@ -26,21 +19,14 @@ export const EntryRow = memo(function EntryRowContent({ entry, isRevealed, setRe
   return (
     <View className="px-4 pb-2">
       <RemovableVideoRow
+        {...rowProps}
         itemId={entry.id}
         testID="history-row"
-        title={entry.title}
-        thumbnailUri={engine.history.getThumbnailUri(entry)}
-        qualityLabel={formatQuality(entry)}
-        durationLabel={formatVideoDuration(entry.durationSec)}
-        details={[
-          formatAddress(entry.site),
-          formatDetails([formatSize(entry.sizeBytes), formatDay(entry.savedAt)]),
-        ]}
+        details={[formatAddress(entry.site), ...rowProps.details]}
         removeLabel={t('history.remove')}
         onRemove={removeEntry}
         isRevealed={isRevealed}
         onRevealChange={(shouldReveal) => setRevealedId(shouldReveal ? entry.id : null)}
-        onPress={() => navigation.navigate('VideoDetail', { entryId: entry.id })}
       />
     </View>
   );

@@ -24,7 +24,7 @@ export function ExportButton({ entries }) {
         sourceUrl: t('history.columns.sourceUrl'),
       });
     } catch {
-      showToast({ message: t('history.exportFailed') });
+      showToast(t('history.exportFailed'));
     }
     setIsExporting(false);
   }

@@ -17,9 +17,9 @@ export function useManualSync() {
     setIsSyncing(true);
     try {
       await engine.sync.syncNow();
-      showToast({ message: t('history.synced') });
+      showToast(t('history.synced'));
     } catch (error) {
-      showToast({ message: describeError(t, error) });
+      showToast(describeError(t, error));
     }
     setIsSyncing(false);
   }

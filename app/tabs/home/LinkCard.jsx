@@ -23,7 +23,8 @@ export function LinkCard() {
   const isOnline = useSession((session) => session.isOnline);
   const { text, isAnalysing, error, setText, analyseText } = useStore(useStores().linkForm);
 
-  const errorMessage = error && describeError(t, error);
+  // The offline notice reports a `network` error, which no longer holds once the phone is online.
+  const errorMessage = error && error.code !== 'network' && describeError(t, error);
   useAnnouncement(isAnalysing && t('home.analysing'));
   useAnnouncement(isOnline ? errorMessage : t('common.offline'));
 
@@ -31,7 +32,7 @@ export function LinkCard() {
     // An unreadable clipboard is reported like an empty one.
     const clipboardText = (await clipboard.readText().catch(() => '')).trim();
     if (clipboardText) setText(extractLink(clipboardText) ?? clipboardText);
-    else showToast({ message: t('home.clipboardEmpty') });
+    else showToast(t('home.clipboardEmpty'));
   }
 
   async function submitLink() {

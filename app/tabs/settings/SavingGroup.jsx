@@ -1,21 +1,18 @@
-import { QUALITIES } from '@stowreel/contract';
 import { useTranslation } from 'react-i18next';
 import { DividedPanel } from '../../../components/DividedPanel.jsx';
 import { PillGroup } from '../../../components/PillGroup.jsx';
 import { SettingsRow } from '../../../components/SettingsRow.jsx';
 import { SwitchRow } from '../../../components/SwitchRow.jsx';
-import { useFormatters, useServices } from '../../appContext.js';
+import { useServices } from '../../appContext.js';
+import { useQualityLabels } from '../../useQualityLabels.js';
 import { useSetting } from './useSetting.js';
 
 export function SavingGroup() {
   const { t } = useTranslation();
   const { transfer } = useServices();
-  const { formatQuality } = useFormatters();
   const [defaultQuality, setDefaultQuality] = useSetting('defaultQuality');
   const [wifiOnly, setWifiOnly] = useSetting('wifiOnly');
-  const labelsByQuality = Object.fromEntries(
-    QUALITIES.map((quality) => [quality, formatQuality({ quality })]),
-  );
+  const qualityLabels = useQualityLabels();
 
   return (
     <DividedPanel heading={t('settings.saving')}>
@@ -28,7 +25,7 @@ export function SavingGroup() {
       >
         <PillGroup
           label={t('settings.defaultQuality')}
-          labelsByValue={{ ask: t('settings.askQuality'), ...labelsByQuality }}
+          labelsByValue={{ ask: t('settings.askQuality'), ...qualityLabels }}
           selectedValue={defaultQuality}
           onSelect={setDefaultQuality}
         />

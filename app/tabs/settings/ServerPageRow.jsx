@@ -11,9 +11,7 @@ export function ServerPageRow({ icon, title, path }) {
   const showToast = useToast();
 
   function openPage() {
-    links
-      .openWebPage(appInfo.apiUrl + path)
-      .catch(() => showToast({ message: t('settings.pageFailed') }));
+    links.openWebPage(appInfo.apiUrl + path).catch(() => showToast(t('settings.pageFailed')));
   }
 
   return (

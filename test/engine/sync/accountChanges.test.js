@@ -63,7 +63,6 @@ test('a pull that ends after sign-out does not refill the cleared history', asyn
 test("one account's entries stay out of the next account", async (testContext) => {
   const { phone } = await switchAccountWithOneEntry(testContext);
   await saveEntry(phone, { title: 'Own' });
-  assert.equal(await phone.engine.sync.countForeignEntries(), 1);
   assert.deepEqual(listTitles(await signInOnOtherPhone(phone, OTHER_CREDENTIALS)), ['Own']);
 });
 
@@ -84,4 +83,12 @@ test('removing an adopted entry does not remove it from the first account', asyn
   await runAccountAction(phone, 'signOut', { clearLocalHistory: false });
   await runAccountAction(phone, 'signIn');
   assert.deepEqual(listTitles(phone), ['Foreign']);
+});
+
+test('declining foreign entries lasts until the user changes', async (testContext) => {
+  const { phone } = await switchAccountWithOneEntry(testContext);
+  phone.getSession().declineForeignEntries();
+  await runAccountAction(phone, 'signOut', { clearLocalHistory: false });
+  await runAccountAction(phone, 'signIn', OTHER_CREDENTIALS);
+  assert.equal(phone.getSession().hasDeclinedForeignEntries, false);
 });
