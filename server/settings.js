@@ -67,7 +67,8 @@ const environmentSchema = z.object({
   SIGNING_SECRET: z
     .string()
     .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
-  PUBLIC_URL: baseUrlSchema,
+  // The web pages link to each other from the root.
+  PUBLIC_URL: baseUrlSchema.pipe(z.string().regex(/^\w+:\/\/[^/]+$/, 'must have no path')),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.optional(),
   TRUST_PROXY: trustProxySchema.default(0),

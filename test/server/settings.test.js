@@ -32,7 +32,7 @@ test('.env.example has a valid example of every setting', () => {
 });
 
 const VALID_CASES = [
-  [{ PUBLIC_URL: ' https://example.test/api/ ' }, 'publicUrl', 'https://example.test/api'],
+  [{ PUBLIC_URL: ' https://example.test/ ' }, 'publicUrl', 'https://example.test'],
   [{ PORT: '' }, 'port', undefined],
   [{ PORT: '0' }, 'port', 0],
   [{ FETCH_ALLOW: 'Media.test:80, [::1]:8,' }, 'fetchAllow', ['media.test:80', '[::1]:8']],
@@ -52,6 +52,7 @@ const INVALID_CASES = [
   [{ DATABASE_URL: 'mysql://user:hunter2@database.test' }, 'DATABASE_URL must'],
   [{ SIGNING_SECRET: 'hunter2' }, 'SIGNING_SECRET must'],
   [{ PUBLIC_URL: 'example.test' }, 'PUBLIC_URL must'],
+  [{ PUBLIC_URL: 'https://example.test/api' }, 'PUBLIC_URL must have no path'],
   [{ PORT: '70000' }, 'PORT must'],
   [{ ROLE: 'both' }, 'ROLE must'],
   [{ TRUST_PROXY: 'everyone' }, 'TRUST_PROXY must'],

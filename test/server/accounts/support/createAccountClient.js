@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getSuccessBody } from '../../support/getSuccessBody.js';
 
-export { getSuccessBody };
 export const PASSWORD = 'correct horse battery';
 
 export function generateEmail() {
