@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { DEFAULT_LANGUAGE, selectLanguageTag, SENTENCES_BY_LANGUAGE } from './languages.js';
+import { DEFAULT_LANGUAGE, selectLanguageTag, MESSAGES_BY_LANGUAGE } from './languages.js';
 
 export function createI18n(preferredTags) {
   const i18n = createInstance();
@@ -9,10 +9,10 @@ export function createI18n(preferredTags) {
     lng: selectLanguageTag(preferredTags),
     fallbackLng: DEFAULT_LANGUAGE,
     resources: Object.fromEntries(
-      Object.entries(SENTENCES_BY_LANGUAGE).map(([code, translation]) => [code, { translation }]),
+      Object.entries(MESSAGES_BY_LANGUAGE).map(([code, translation]) => [code, { translation }]),
     ),
     initAsync: false,
-    // Sentences go into Text components and notifications, which never parse markup.
+    // Messages go into Text components and notifications, which never parse markup.
     interpolation: { escapeValue: false },
     showSupportNotice: false,
   });

@@ -48,7 +48,7 @@ const LIMITS = {
   minPasswordLength: MIN_PASSWORD_LENGTH,
 };
 
-/** Returns the sentence for an AppError. Any other error, or a newer code, gets a general one. */
+/** Returns the message for an AppError. Any other error, or a newer code, gets a general one. */
 export function describeError(t, { code, reason, retryAfterSec }) {
   if (code === 'rate_limited' && retryAfterSec) {
     return t('errors.rateLimitedMinutes', { count: Math.ceil(retryAfterSec / 60) });

@@ -4,7 +4,7 @@ import { hi } from './hi/index.js';
 import { ur } from './ur/index.js';
 
 export const DEFAULT_LANGUAGE = 'en';
-export const SENTENCES_BY_LANGUAGE = { en, ar, hi, ur };
+export const MESSAGES_BY_LANGUAGE = { en, ar, hi, ur };
 
 const RIGHT_TO_LEFT_LANGUAGES = ['ar', 'ur'];
 
@@ -20,7 +20,7 @@ function normalizeLanguageTag(identifier) {
 /** A user who selects a romanized language, such as hi-Latn, may not read its native script. */
 function isSupportedLanguageTag(languageTag) {
   const isRomanized = languageTag.split('-')[1] === 'Latn';
-  return getLanguageCode(languageTag) in SENTENCES_BY_LANGUAGE && !isRomanized;
+  return getLanguageCode(languageTag) in MESSAGES_BY_LANGUAGE && !isRomanized;
 }
 
 /** Returns the first tag in a language that the app has. Its region selects digits and dates. */

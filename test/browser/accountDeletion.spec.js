@@ -25,11 +25,11 @@ async function getUserId(server, phone) {
 /** Leaves a prepared video on the server, as another phone of the account would. */
 async function createReadyJob(server, phone, url) {
   const { token } = await phone.readCredentials();
-  const send = async (method, path, body) =>
+  const callApi = async (method, path, body) =>
     (await server.sendRequest(method, path, { token, body })).body;
-  const { jobToken } = await send('POST', '/resolve', { url });
-  const { id } = await send('POST', '/jobs', { jobToken, quality: '480p' });
-  await expect.poll(() => send('GET', `/jobs/${id}?wait=2`)).toMatchObject({ status: 'ready' });
+  const { jobToken } = await callApi('POST', '/resolve', { url });
+  const { id } = await callApi('POST', '/jobs', { jobToken, quality: '480p' });
+  await expect.poll(() => callApi('GET', `/jobs/${id}?wait=2`)).toMatchObject({ status: 'ready' });
   return id;
 }
 

@@ -6,17 +6,17 @@ import { describeError } from '../../locales/describeError.js';
 
 const { t } = createI18n(['en']);
 
-test('every error code and reason has a sentence of its own', () => {
-  const sentences = [
+test('every error code and reason has a message of its own', () => {
+  const messages = [
     new TypeError('An error without a code'),
     ...ERROR_CODES.map((code) => ({ code })),
     ...ERROR_REASONS.map((reason) => ({ code: 'server_error', reason })),
   ].map((error) => describeError(t, error));
 
-  assert.deepEqual([...new Set(sentences)], sentences);
+  assert.deepEqual([...new Set(messages)], messages);
 });
 
-test('a reason from a newer server falls back to the sentence of its code', () => {
+test('a reason from a newer server falls back to the message of its code', () => {
   assert.equal(
     describeError(t, { code: 'protected_content', reason: 'new_reason' }),
     "This video is protected, so it can't be saved.",

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import iosPermissions from '../../locales/iosPermissions.json' with { type: 'json' };
-import { getLayoutDirection, SENTENCES_BY_LANGUAGE } from '../../locales/languages.js';
-import { listSentenceEntries, PLURAL_SUFFIX } from './support/sentenceEntries.js';
+import { getLayoutDirection, MESSAGES_BY_LANGUAGE } from '../../locales/languages.js';
+import { listMessageEntries, PLURAL_SUFFIX } from './support/messageEntries.js';
 
 const PLACEHOLDER = /\{\{.+?\}\}/g;
 const COUNT_PLACEHOLDER = '{{count, number}}';
@@ -13,8 +13,8 @@ const SCRIPTS_BY_LANGUAGE = {
   ur: /\p{Script=Arabic}/u,
 };
 
-const { en: englishSentences, ...translationsByLanguage } = SENTENCES_BY_LANGUAGE;
-const englishByKey = Object.fromEntries(listSentenceEntries(englishSentences));
+const { en: englishMessages, ...translationsByLanguage } = MESSAGES_BY_LANGUAGE;
+const englishByKey = Object.fromEntries(listMessageEntries(englishMessages));
 
 /** A plural form for exactly one number, such as the Arabic dual, may spell that number out. */
 function isCountOptional(language, key) {
@@ -23,26 +23,26 @@ function isCountOptional(language, key) {
   return counts.length === 1;
 }
 
-function listRequiredPlaceholders(sentence, { language, key }) {
-  return (sentence.match(PLACEHOLDER) ?? [])
+function listRequiredPlaceholders(message, { language, key }) {
+  return (message.match(PLACEHOLDER) ?? [])
     .filter((placeholder) => placeholder !== COUNT_PLACEHOLDER || !isCountOptional(language, key))
     .sort();
 }
 
-for (const [language, sentences] of Object.entries(translationsByLanguage)) {
+for (const [language, messages] of Object.entries(translationsByLanguage)) {
   const nativeScript = SCRIPTS_BY_LANGUAGE[language];
-  const entries = listSentenceEntries(sentences);
+  const entries = listMessageEntries(messages);
   const listKeysWhere = (predicate) =>
     entries
-      .filter(([, sentence]) => predicate(sentence.replace(PLACEHOLDER, '')))
+      .filter(([, message]) => predicate(message.replace(PLACEHOLDER, '')))
       .map(([key]) => key);
 
   test(`${language} has the same placeholders as English`, () => {
-    for (const [key, sentence] of entries) {
-      const englishSentence = englishByKey[key.replace(PLURAL_SUFFIX, '_other')];
+    for (const [key, message] of entries) {
+      const englishMessage = englishByKey[key.replace(PLURAL_SUFFIX, '_other')];
       assert.deepEqual(
-        listRequiredPlaceholders(sentence, { language, key }),
-        listRequiredPlaceholders(englishSentence, { language, key }),
+        listRequiredPlaceholders(message, { language, key }),
+        listRequiredPlaceholders(englishMessage, { language, key }),
         `Placeholders differ in ${key}`,
       );
     }
@@ -71,7 +71,7 @@ for (const [language, sentences] of Object.entries(translationsByLanguage)) {
 
   if (getLayoutDirection(language) === 'rtl') {
     // Android takes the paragraph direction from the first letter, unless U+200F precedes it.
-    test(`${language} starts no sentence with a Latin letter`, () => {
+    test(`${language} starts no message with a Latin letter`, () => {
       const startsWithLatin = (text) => /^[^\p{L}\u200F]*\p{Script=Latin}/u.test(text);
       assert.deepEqual(listKeysWhere(startsWithLatin), ['common.appName']);
     });

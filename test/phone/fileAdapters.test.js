@@ -115,6 +115,12 @@ describe('thumbnails', () => {
   });
 });
 
+test('credentials stored by version 1 are readable', async () => {
+  const credentials = { user: { id: 'user-1' }, token: 'access', refreshToken: 'refresh' };
+  device.keychain.set('credentials', { value: JSON.stringify(credentials) });
+  expect(await secrets.readCredentials()).toEqual(credentials);
+});
+
 test('credentials are readable while the phone is locked', async () => {
   await secrets.writeCredentials({ token: 'secret' });
   device.hasBackgroundTime = true;

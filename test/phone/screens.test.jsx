@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Keyboard, Linking, RefreshControl, StyleSheet } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { ACCENTS } from '../../style/theme.js';
 import { device, isAndroid } from './support/device.js';
-import { androidTest } from './support/platformTests.js';
+import { androidTest, iosTest } from './support/platformTests.js';
 import {
   chooseDefaultQuality,
   launchApp,
@@ -184,4 +185,12 @@ test('a double tap on Close closes only the sheet', async () => {
     fireEvent.press(closeButton);
   });
   expect(screen.getByText('Video details')).toBeOnTheScreen();
+});
+
+iosTest('Play in the Options sheet opens a full-screen player', async () => {
+  await openSavedVideo();
+  await tapControl('button', 'Save again');
+  await tapControl('button', 'Play');
+  const topScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  expect(topScreen.props.stackPresentation).toBe('fullScreenModal');
 });

@@ -13,18 +13,18 @@ const { ExpoWebBrowser, ExpoAppleAuthentication } = systemModules;
 /** Acts as Google's pages and token endpoint. Returns the parameters that each receives. */
 function simulateGoogle(redirectParameters) {
   const requests = {};
-  function authorize(url) {
+  function authorizeRequest(url) {
     requests.authorization = Object.fromEntries(new URL(url).searchParams);
     const { redirect_uri: redirectUri, state } = requests.authorization;
     return `${redirectUri}?${new URLSearchParams({ state, ...redirectParameters })}`;
   }
   ExpoWebBrowser.openAuthSessionAsync.mockImplementation(async (url) => ({
     type: 'success',
-    url: authorize(url),
+    url: authorizeRequest(url),
   }));
   // Android opens a browser tab, and the redirect arrives later as an app link.
   ExpoWebBrowser.openBrowserAsync.mockImplementation(async (url) => {
-    Promise.resolve(authorize(url)).then(openAppLink);
+    Promise.resolve(authorizeRequest(url)).then(openAppLink);
     return { type: 'opened' };
   });
   global.fetch = async (_url, { body }) => {

@@ -10,7 +10,7 @@ import { UnfinishedDownloadsNotice } from './UnfinishedDownloadsNotice.jsx';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-const SENTENCE_KEYS = {
+const MESSAGE_KEYS = {
   account: {
     title: 'account.deleteTitle',
     message: 'account.deleteMessage',
@@ -29,11 +29,11 @@ export function DeletionDialog({ userKind, onClose }) {
   const engine = useEngine();
   const showToast = useToast();
   const [typedText, setTypedText] = useState('');
-  const sentenceKeys = SENTENCE_KEYS[userKind];
+  const messageKeys = MESSAGE_KEYS[userKind];
   const isConfirmed = typedText.trim() === CONFIRMATION_WORD;
   const { runAction, isBusy, errorMessage } = useAsyncAction(async () => {
     await engine.account.deleteAccount();
-    showToast(t(sentenceKeys.success));
+    showToast(t(messageKeys.success));
     onClose();
   });
 
@@ -41,8 +41,8 @@ export function DeletionDialog({ userKind, onClose }) {
     <AlertDialog
       isDestructive
       icon="trash-2"
-      title={t(sentenceKeys.title)}
-      message={t(sentenceKeys.message)}
+      title={t(messageKeys.title)}
+      message={t(messageKeys.message)}
       action={{
         label: t('account.deleteConfirm'),
         disabled: !isConfirmed,

@@ -41,7 +41,7 @@ export function ProviderButtons() {
       const isSignedIn = await engine.account.signInWithProvider(provider);
       if (isSignedIn) showToast(t('account.signedIn'));
     } catch (error) {
-      // The usual sentence for this code is about a password.
+      // The usual message for this code is about a password.
       const isRejected = error.code === 'invalid_credentials';
       setErrorMessage(isRejected ? t('account.providerFailed') : describeError(t, error));
     }

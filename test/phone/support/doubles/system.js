@@ -74,6 +74,12 @@ export const systemModules = {
   ExpoAppleAuthentication: isAndroid
     ? null
     : { isAvailableAsync: async () => true, requestAsync: jest.fn() },
-  ExpoVideo: { VideoPlayer: class {} },
+  ExpoVideo: {
+    VideoPlayer: class {
+      addListener = addDeviceListener;
+      play() {}
+      release() {}
+    },
+  },
   ExpoGo: null,
 };
