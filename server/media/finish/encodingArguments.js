@@ -10,6 +10,8 @@ const BT709_TAGS = ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color
 const HDR_REFERENCE_WHITE_NITS = 203;
 // Fills gaps with silence and trims overlaps.
 const FOLLOW_TIMESTAMPS_FILTER = 'aresample=async=1:min_hard_comp=0.02';
+// At x264's default of 1, a clip whose detail increases comes out up to 9% too large.
+const RATE_TOLERANCE = 0.3;
 const VARIABLE_RATE_INTERVAL_RATIO = 3;
 
 function isRgb({ pixelFormat }) {
@@ -80,7 +82,7 @@ export function buildVideoConversionArguments(source, { videoBitrate, isLetterbo
     // Every frame keeps its timestamp. The nominal rate only decides the H.264 level, which
     // ffmpeg's own guess for variable-rate video would push past what phones accept.
     ...['-fps_mode', 'vfr', '-enc_time_base:v', '1:90000'],
-    ...['-x264-params', `fps=${Math.ceil(getConvertedFrameRate(video))}`],
+    ...['-x264-params', `fps=${Math.ceil(getConvertedFrameRate(video))}:ratetol=${RATE_TOLERANCE}`],
     // B-frames delay decode times by whole intervals, which would shorten the track's duration.
     ...(hasVariableFrameRate(source) ? ['-bf', '0'] : []),
     ...(video.isHdr || isRgb(video) ? BT709_TAGS : []),
