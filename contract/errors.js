@@ -43,7 +43,7 @@ export const ERROR_REASONS = [
 ];
 
 /**
- * An expected failure. The app chooses its sentence from `code` and `reason`. `message` is for
+ * An expected failure. The app chooses its wording from `code` and `reason`. `message` is for
  * developers and can be logged, so it never contains a link, title, e-mail address or token.
  */
 export class AppError extends Error {
