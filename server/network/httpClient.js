@@ -1,5 +1,6 @@
 import { AppError } from '@stowreel/contract';
 import { Agent, buildConnector } from 'undici';
+import { decompressResponse, isCompressed } from './contentEncoding.js';
 import { buildCookieHeader, readResponseCookies } from './cookies.js';
 import { discardBody } from './responseBody.js';
 import { convertTransportError, createSourceError } from './sourceErrors.js';
@@ -28,8 +29,9 @@ function removeOriginHeaders({ authorization, cookie, host, ...otherHeaders }) {
 
 function readRedirectLocation({ statusCode, headers }) {
   if (!REDIRECT_STATUSES.includes(statusCode) || !headers.location) return null;
-  // undici decodes header bytes as Latin-1, and sites send unescaped UTF-8.
-  return Buffer.from([headers.location].flat()[0], 'latin1').toString();
+  // undici decodes header bytes as Latin-1. Sites send unescaped UTF-8 or a legacy encoding.
+  const escapeByte = (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`;
+  return [headers.location].flat()[0].replace(/[\x80-\xff]/g, escapeByte);
 }
 
 function createGuardedConnector({ checkDestination, timeout }) {
@@ -71,12 +73,7 @@ export function createHttpClient({ checkDestination, limits }) {
     });
   }
 
-  /**
-   * Sends a GET and follows redirects. Resolves for any final status with `statusCode`, `headers`
-   * and `body`, the `url` and `requestHeaders` of the last request, and the `cookies` given plus
-   * those received. The caller reads or discards `body`.
-   */
-  async function request(options) {
+  async function followRedirects(options) {
     let url = parseHttpUrl(options.url);
     let headers = normalizeHeaders(options.headers ?? {});
     let cookies = options.cookies ?? [];
@@ -97,6 +94,22 @@ export function createHttpClient({ checkDestination, limits }) {
       'source_unreachable',
       `The source redirected more than ${limits.maxRedirects} times.`,
     );
+  }
+
+  /**
+   * Sends a GET and follows redirects. Resolves for any final status with `statusCode`, `headers`
+   * and the decoded `body`, the `url` and `requestHeaders` of the last request, and the `cookies`
+   * given plus those received. The caller reads or discards `body`.
+   */
+  async function request(options) {
+    let response = await followRedirects(options);
+    if (response.statusCode === 206 && isCompressed(response)) {
+      // A range of compressed bytes cannot be decoded, so the caller gets the whole resource.
+      discardBody(response);
+      const { range, ...headers } = normalizeHeaders(options.headers ?? {});
+      response = await followRedirects({ ...options, headers });
+    }
+    return isCompressed(response) ? decompressResponse(response) : response;
   }
 
   return { request, close: () => agent.destroy() };

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
+import { text as readText } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { inspect } from 'node:util';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, deflateSync, gzipSync } from 'node:zlib';
 import { Client } from 'undici';
 import { createNetwork } from '../../../server/network/createNetwork.js';
 import { PROXY_STATUS } from '../../../server/network/guardProxy.js';
 import { fetchManifestText } from '../../../server/network/manifestText.js';
 import { redirectTo, respondWith } from '../media/describe/support/routes.js';
-import { startSourceServer } from '../media/support/startSourceServer.js';
+import { sendBody, startSourceServer } from '../media/support/startSourceServer.js';
 
 const source = await startSourceServer();
 const privateSource = await startSourceServer();
@@ -82,6 +83,12 @@ test('follows a Location header with unescaped UTF-8', async () => {
   assert.equal(await fetchText({ url: `${baseUrl}/start` }), 'end');
 });
 
+test('keeps the bytes of a Location header in a legacy encoding', async () => {
+  const echoUrl = ({ request, response }) => response.end(request.url);
+  const { baseUrl } = source.mount({ routes: { start: redirectTo('end?caf\xe9'), end: echoUrl } });
+  assert.match(await fetchText({ url: `${baseUrl}/start` }), /caf%E9$/);
+});
+
 test('sends a cookie that a redirect sets', async () => {
   const target = mountRoute('body');
   const { url } = mountRoute(
@@ -116,10 +123,18 @@ test('rejects with the abort reason', async () => {
   await assert.rejects(network.request({ url, signal: controller.signal }), reason);
 });
 
-test('decompresses a manifest that is served as gzip', async () => {
-  const { url } = mountRoute(respondWith(200, { 'content-encoding': 'gzip' }, gzipSync('#EXTM3U')));
-  assert.equal((await fetchManifestText({ network, stream: { url } })).text, '#EXTM3U');
-});
+for (const [encoding, compress] of Object.entries({
+  gzip: gzipSync,
+  deflate: deflateSync,
+  br: brotliCompressSync,
+})) {
+  test(`answers a range request for ${encoding} content with the whole decoded body`, async () => {
+    const headers = { 'content-encoding': encoding };
+    const { url } = mountRoute((exchange) => sendBody(exchange, compress('#EXTM3U'), { headers }));
+    const { statusCode, body } = await network.request({ url, headers: { range: 'bytes=0-3' } });
+    assert.deepEqual([statusCode, await readText(body)], [200, '#EXTM3U']);
+  });
+}
 
 test('refuses a manifest over 32 MiB, plain or compressed', async () => {
   const body = Buffer.alloc(32 * 1024 ** 2 + 1);
