@@ -8,7 +8,9 @@ const THROTTLE_STATUSES = [429, 503];
 const SUCCESSES_PER_ADDED_CONNECTION = 20;
 
 export function isThrottleError(error) {
-  return THROTTLE_STATUSES.includes(error.sourceStatus);
+  // Some sites enforce their connection limit with 403.
+  const mayBeConnectionLimit = error.sourceStatus === 403 && error.wasParallelRequest;
+  return mayBeConnectionLimit || THROTTLE_STATUSES.includes(error.sourceStatus);
 }
 
 /** Limits one job's parallel requests. Throttling halves the limit, and successes restore it. */
@@ -18,9 +20,11 @@ export function createConnectionQueue() {
 
   async function sendAndAdjustLimit(sendRequest) {
     const limitAtStart = queue.concurrency;
+    const wasParallelRequest = queue.pending > 1;
     try {
       await sendRequest();
     } catch (error) {
+      if (error.sourceStatus) error.wasParallelRequest = wasParallelRequest;
       if (isThrottleError(error)) {
         // Relative to `limitAtStart`, so that one burst of refusals halves the limit only once.
         queue.concurrency = Math.min(queue.concurrency, Math.ceil(limitAtStart / 2));

@@ -74,7 +74,7 @@ function startFirstPiece({ session, stream, byteRange, expectedBytes, onHead, tr
   });
 }
 
-function fetchRange({ session, firstResponse, byteRange, onProgress }) {
+function fetchLaterRange({ session, firstResponse, byteRange, onProgress }) {
   const { url, requestHeaders, cookies } = firstResponse;
   return session.fetchPiece({
     resource: { url, headers: requestHeaders, cookies },
@@ -93,7 +93,7 @@ function fetchRange({ session, firstResponse, byteRange, onProgress }) {
 /** Stands in for a validator: the first range must have the same bytes after the download. */
 async function assertFirstRangeUnchanged({ session, firstResponse, file }) {
   const byteRange = parseContentRange(firstResponse);
-  const { filePath } = await fetchRange({ session, firstResponse, byteRange });
+  const { filePath } = await fetchLaterRange({ session, firstResponse, byteRange });
   const currentBytes = await readFile(filePath);
   await rm(filePath);
   const savedBytes = await readFileRange(file.filePath, 0, byteRange.length);
@@ -121,7 +121,7 @@ export async function downloadFile(options) {
   function getPiece(byteRange) {
     if (byteRange === firstRange) return pendingPiece;
     const onProgress = trackPiece(byteRange.length / totalBytes);
-    return fetchRange({ session, firstResponse, byteRange, onProgress });
+    return fetchLaterRange({ session, firstResponse, byteRange, onProgress });
   }
   for await (const piece of pMapIterable(byteRanges, getPiece, PIECE_WINDOW)) {
     await file.appendPiece(piece.filePath);

@@ -1,5 +1,8 @@
-import { stat } from 'node:fs/promises';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { rename, stat } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
 import { createSourceError } from '../../network/sourceErrors.js';
+import { measureImagePrefix } from '../hls/imagePrefix.js';
 import { findBoxes, iterateFileBoxes, readFileBox } from '../tools/mp4Boxes.js';
 import { readPackedAudioTimestamp } from '../tools/packedAudio.js';
 import { readFileRange } from '../tools/readFileRange.js';
@@ -99,13 +102,24 @@ const INSPECTORS = {
   packedAudio: inspectPackedAudio,
 };
 
+/** Resolves to the outline of the file without its image prefix, if it has one. */
+async function removeImagePrefix(outline) {
+  const { filePath, head } = outline;
+  const prefixBytes = measureImagePrefix(head);
+  if (prefixBytes === 0) return outline;
+  const mediaPath = `${filePath}-media`;
+  await pipeline(createReadStream(filePath, { start: prefixBytes }), createWriteStream(mediaPath));
+  await rename(mediaPath, filePath);
+  return readOutline(filePath);
+}
+
 /**
  * Throws unless the file is one whole media segment of about `durationSec`. Resolves to its
  * `container`, any `videoParameters`, and `startTimes`, which maps each track to its first
  * timestamp in its own units.
  */
 export async function inspectSegment({ filePath, durationSec, signal }) {
-  const outline = await readOutline(filePath);
+  const outline = await removeImagePrefix(await readOutline(filePath));
   const { container } = outline;
   if (!container) throw createSourceError('damaged', 'A segment does not contain media data.');
   const startTimes = await INSPECTORS[container]({ ...outline, durationSec, signal });

@@ -17,7 +17,7 @@ const AUDIO_BITRATE_PER_CHANNEL = 64_000;
 const BITRATE_FACTORS = { av1: 2.4, vp9: 2, hevc: 2, vp8: 1.3, h264: 1.3 };
 const BITS_PER_PIXEL = { min: 0.005, typical: 0.1, max: 0.3 };
 const MIN_VIDEO_BITRATE = 8000;
-const TYPICAL_FRAME_RATE = 30;
+export const TYPICAL_FRAME_RATE = 30;
 const FRAME_RATE_AT_MAX_SIZE = 60;
 const MAX_PIXELS_PER_SEC = MAX_LONG_SIDE * MAX_SHORT_SIDE * FRAME_RATE_AT_MAX_SIZE;
 

@@ -4,10 +4,9 @@ import {
   getConvertedFrameRate,
   getConvertedFrameSize,
 } from './compatibility.js';
+import { buildToneMappingFilters } from './toneMapping.js';
 
 const BT709_TAGS = ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'];
-// ITU-R BT.2408: the brightness of diffuse white in HDR video.
-const HDR_REFERENCE_WHITE_NITS = 203;
 // Fills gaps with silence and trims overlaps.
 const FOLLOW_TIMESTAMPS_FILTER = 'aresample=async=1:min_hard_comp=0.02';
 // At x264's default of 1, a clip whose detail increases comes out up to 9% too large.
@@ -28,26 +27,6 @@ function buildScaleFilters(video, isLetterboxed) {
     `scale=${fittedWidth}:${fittedHeight}:${colorOptions}`,
     'setsar=1',
     `pad=${width}:${height}:-1:-1`,
-  ];
-}
-
-/** The filters that convert an HDR video track to BT.709 SDR. */
-export function buildToneMappingFilters({ colorSpace, colorPrimaries, colorTransfer }) {
-  const inputColor = [
-    `colorspace=${colorSpace ?? 'bt2020nc'}`,
-    `color_primaries=${colorPrimaries ?? 'bt2020'}`,
-    `color_trc=${colorTransfer}`,
-  ];
-  return [
-    // zscale rejects frames without colour tags, which often exist only in the container.
-    `setparams=${inputColor.join(':')}`,
-    `zscale=transfer=linear:primaries=bt709:npl=${HDR_REFERENCE_WHITE_NITS}`,
-    'format=gbrpf32le',
-    // Mobius leaves shadows and midtones as graded and compresses only the highlights.
-    'tonemap=mobius:desat=0',
-    'zscale=transfer=bt709:matrix=bt709:range=tv',
-    'format=yuv420p',
-    'sidedata=delete',
   ];
 }
 

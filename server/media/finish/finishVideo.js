@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { cleanTitle } from '../describe/titles.js';
 import { joinPeriods } from './joinPeriods.js';
 import { probePeriods } from './probeDownloads.js';
 import { probePartialDownloads } from './probePartialDownloads.js';
@@ -6,14 +7,6 @@ import { copyWhileDownloading, writeVerifiedMp4 } from './writeVerifiedMp4.js';
 
 /** The plan's streams have no sound, and another plan may have it. */
 export class MissingAudioError extends Error {}
-
-/** A process argument cannot contain NUL, and UTF-8 cannot encode a lone surrogate. */
-function cleanTitle(title) {
-  return title
-    .toWellFormed()
-    .replace(/\p{Cc}+/gu, ' ')
-    .trim();
-}
 
 function assertRequiredAudio({ requiresAudio }, source) {
   if (requiresAudio && !source.audio) throw new MissingAudioError('The streams have no audio.');
@@ -23,6 +16,8 @@ async function finishPartialDownloads(job) {
   const source = await probePartialDownloads(job);
   if (!source) return null;
   assertRequiredAudio(job, source);
+  // MPEG-TS can reveal its audio track only after the first bytes.
+  if (job.plan.expectsAudio && !source.audio) return null;
   return copyWhileDownloading(job, source);
 }
 

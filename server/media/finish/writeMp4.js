@@ -21,8 +21,9 @@ const MAX_BROADCAST_ERROR_RATE = 0.2;
 
 // Demuxer messages about lost data, after which ffmpeg still exits with code 0.
 const DATA_LOSS_MESSAGES = [
-  // MPEG-TS also says this wherever a segment restarts its continuity counter.
-  /^\[(?!mpegts).*\] Packet corrupt/m,
+  // MPEG-TS also says this wherever a segment restarts its continuity counter. Its prefix is
+  // `[mpegts @`, or `[in#0/mpegts @` in later releases.
+  /^\[(?!\S*mpegts).*\] Packet corrupt/m,
   /partial file|ended prematurely|invalid as first byte|exceeds containing/,
 ];
 

@@ -1,5 +1,5 @@
 import { MAX_HISTORY_THUMBNAIL_BYTES } from '@stowreel/contract';
-import { buildToneMappingFilters } from '../finish/encodingArguments.js';
+import { buildToneMappingFilters } from '../finish/toneMapping.js';
 import { probeMedia } from '../tools/probeMedia.js';
 import { buildInputArguments, runFfmpeg } from '../tools/runFfmpeg.js';
 import { isInputRejection } from '../tools/runTool.js';

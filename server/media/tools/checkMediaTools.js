@@ -1,6 +1,5 @@
 import { runTool } from './runTool.js';
 
-const REQUIRED_FFMPEG_LIBRARIES = ['libx264', 'libzimg'];
 const MIN_FFMPEG_VERSION = 5.1;
 
 async function readVersion(command, args) {
@@ -18,10 +17,8 @@ function checkFfmpegBuild(versionText) {
   if (version < MIN_FFMPEG_VERSION) {
     throw new Error(`ffmpeg ${MIN_FFMPEG_VERSION} or later is required; found ${version}.`);
   }
-  for (const library of REQUIRED_FFMPEG_LIBRARIES) {
-    if (!versionText.includes(`--enable-${library}`)) {
-      throw new Error(`ffmpeg must be built with ${library}.`);
-    }
+  if (!versionText.includes('--enable-libx264')) {
+    throw new Error('ffmpeg must be built with libx264.');
   }
 }
 

@@ -106,3 +106,15 @@ for (const [name, hasValidator] of [
     });
   });
 }
+
+test('a parallel range that is refused with 403 is requested again', async () => {
+  let refusalCount = 0;
+  const requests = await assertSavedWhole((exchange) => {
+    const { request, response, body } = exchange;
+    const isLastRange = request.headers.range.endsWith(`-${body.length - 1}`);
+    if (!isLastRange || refusalCount > 0) return sendBody(exchange, body);
+    refusalCount += 1;
+    return response.writeHead(403).end();
+  });
+  assert.equal(requests.filter(isFirstRange).length, 1);
+});

@@ -100,20 +100,21 @@ test('a conversion keeps the timestamps of variable-rate video', async () => {
   assert.deepEqual(frameTimes, [0, 0.04, 0.08, 0.8, 1.8]);
 });
 
-for (const [name, transfer] of [
-  ['HDR10', 'smpte2084'],
-  ['HLG', 'arib-std-b67'],
+// The 10-bit BT.2020 Y, U and V that libzimg gives for `sdrColors`, with white at 203 nits.
+for (const [name, transfer, gray, red] of [
+  ['HDR10', 'smpte2084', [306, 512, 512], [317, 466, 586]],
+  ['HLG', 'arib-std-b67', [260, 512, 512], [286, 455, 624]],
 ]) {
   test(`${name} is tone-mapped back to the colours that it was made from`, async () => {
     const sdrColors = [
       [64, 64, 64],
       [150, 30, 30],
     ];
-    const picture = '-f lavfi -i color=0x404040:s=160x90:d=0.2,drawbox=x=80:c=0x961e1e:t=fill';
-    const toHdr = `zscale=min=170m:tin=bt709:pin=bt709:m=2020_ncl:p=2020:t=${transfer}:npl=203`;
-    const tags = `-colorspace bt2020nc -color_primaries bt2020 -color_trc ${transfer}`;
+    const planes = gray.map((value, index) => `'if(lt(X,W/2),${value},${red[index]})'`);
+    const picture = `-f lavfi -i color=s=160x90:d=0.2,format=yuv420p10le,geq=${planes.join(':')}`;
+    const tags = `setparams=colorspace=bt2020nc:color_primaries=bt2020:color_trc=${transfer}`;
     const clipPath = await generateClip(
-      `${picture} -vf ${toHdr},format=yuv420p10le ${H264} -pix_fmt yuv420p10le ${tags} clip.mp4`,
+      `${picture} -vf ${tags} ${H264} -pix_fmt yuv420p10le clip.mp4`,
     );
 
     const filePath = await produceFromFile(clipPath, { videoBitrate: 100_000 });

@@ -60,3 +60,13 @@ test('when no format has sound, the first is saved silent', async () => {
   const { video, audio } = await probeClip((await produceVideo({ plans })).filePath);
   assert.deepEqual([video.width, audio], [160, undefined]);
 });
+
+test('sound that the first bytes of MPEG-TS do not identify is kept', async () => {
+  // Blu-ray mode labels AAC as private data, and the noise keeps its packets far apart.
+  const clipPath = await generateClip(
+    `${buildPictureInput({ size: '320x180', durationSec: 3 })} ${buildToneInput({ durationSec: 3 })}
+     -vf noise=alls=80:allf=t ${H264} -qp 15 -c:a aac clip.m2ts`,
+  );
+  const { audio } = await probeClip(await produceFromFile(clipPath, { expectsAudio: true }));
+  assert.equal(audio?.codec_name, 'aac');
+});
