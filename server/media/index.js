@@ -13,6 +13,8 @@ const DEFAULT_LIMITS = {
   resolveTimeoutMs: 13_000,
   // For requests that only refine a result, such as measuring a format whose height is known.
   inspectTimeoutMs: 5000,
+  // How long a response without a length is read to tell a live stream from a file.
+  liveObservationMs: 4000,
   maxExtractorMemoryBytes: 768 * 1024 ** 2,
   // Leaves a task that has waited enough of `resolveTimeoutMs` to finish.
   maxQueueWaitMs: 6000,

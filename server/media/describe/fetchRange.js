@@ -1,21 +1,22 @@
 import { assertSuccessStatus, discardBody, readBodyPrefix } from '../../network/responseBody.js';
 import { createSourceError } from '../../network/sourceErrors.js';
+import { buildRangeHeader, parseContentRange } from '../fetch/byteRanges.js';
 
 const MAX_SKIPPED_BYTES = 1024 ** 2;
 
 /** Requests a byte range. `totalBytes` is the length of the whole resource, or null. */
 export async function requestRange({ network, stream, offset, length, signal }) {
-  const headers = { ...stream.headers, range: `bytes=${offset}-${offset + length - 1}` };
+  const headers = { ...stream.headers, ...buildRangeHeader({ offset, length }) };
   const response = await network.request({ ...stream, headers, signal });
   assertSuccessStatus(response);
   const supportsRanges = response.statusCode === 206;
-  const totalText = supportsRanges
-    ? String(response.headers['content-range']).split('/')[1]
+  const statedBytes = supportsRanges
+    ? parseContentRange(response)?.totalBytes
     : response.headers['content-length'];
   return {
     response,
     supportsRanges,
-    totalBytes: /^\d+$/.test(totalText) ? Number(totalText) : null,
+    totalBytes: /^\d+$/.test(statedBytes) ? Number(statedBytes) : null,
   };
 }
 

@@ -4,7 +4,10 @@ import { deriveFileTitle } from '../titles.js';
 import { isMediaFile } from './detectContent.js';
 import { readManifestFormats } from './readManifestFormats.js';
 
-async function fetchLinkHead({ network, stream, signal }) {
+const FORMAT_ID = 'direct';
+
+/** Like `fetchFileHead`, but resolves to null when the site fails or refuses the request. */
+export async function fetchLinkHead({ network, stream, signal }) {
   try {
     return await fetchFileHead({ network, stream, signal });
   } catch (error) {
@@ -14,18 +17,15 @@ async function fetchLinkHead({ network, stream, signal }) {
   }
 }
 
-/** Returns the video of a link that is itself a media file or a readable manifest, otherwise null. */
-export async function readDirectLink({ network, url, signal }) {
-  const stream = { formatId: 'direct', delivery: 'file', url, headers: {}, cookies: [] };
-  const head = await fetchLinkHead({ network, stream, signal });
-  if (!head) return null;
-
-  const { url: finalUrl, cookies, headers } = head.response;
-  const contentDisposition = headers['content-disposition'];
-  const title = deriveFileTitle({ url: finalUrl, contentDisposition });
-  const formats = await readManifestFormats({ network, formatId: stream.formatId, head, signal });
+/** Returns the video if `head` begins a media file or a readable manifest, otherwise null. */
+export async function readDirectVideo({ network, head, signal }) {
+  const { url, cookies, requestHeaders } = head.response;
+  const contentDisposition = head.response.headers['content-disposition'];
+  const title = deriveFileTitle({ url, contentDisposition });
+  const formats = await readManifestFormats({ network, formatId: FORMAT_ID, head, signal });
   if (formats) return { title, formats };
   if (!isMediaFile(head.bytes)) return null;
-  const fileStream = { ...stream, url: finalUrl, cookies };
-  return { title, formats: [createFormat({ stream: fileStream, prefetchedHead: head })] };
+  const { range, ...headers } = requestHeaders;
+  const stream = { formatId: FORMAT_ID, delivery: 'file', url, headers, cookies };
+  return { title, formats: [createFormat({ stream, prefetchedHead: head })] };
 }

@@ -9,20 +9,20 @@ import {
 // In order of precedence. A bot check also asks to sign in, and a region gate is "not available".
 const EXPLICIT_REASONS = {
   source_blocked:
-    /not a bot|captcha|cloudflare|anti-bot|HTTP Error 429|too many requests|rate.limit|\bIP\b.{0,30}blocked|try again later/i,
+    /not a bot|captcha|cloudflare|anti-bot|HTTP Error 4(12|29)|too many requests|rate.limit|\bIP\b.{0,30}(blocked|unable)|try (again )?later|request (is|has been) (blocked|rejected)|impersonat|JS challenge|challenge data|fresh cookies/i,
   drm: /\bDRM\b|widevine|fairplay|playready/i,
   region:
-    /geo.?(restrict|block)|(in|from) your (country|region|location|area)|only available in|outside (of )?the/i,
+    /geo.?(restrict|block)|(in|from) your (country|region|location|area)|only available in|outside (of )?the|\bVPN\b/i,
   login:
-    /\b(log|sign)(ged|ed)?.?in\b|--cookies|--username|password|private|members.only|registered users|subscri(ber|ption)|premium|purchase|\bage\b|authenticat/i,
-  live: /live (event|stream)|livestream|premieres? (in|will)|not (currently )?live|is offline/i,
+    /\b(log|sign)(ged|ed)?.?in\b|--cookies|--username|password|private|(members|supporter|embed).only|registered users|subscri(ber|ption)|premium|purchase|\bage\b|authenticat/i,
+  live: /live (event|broadcast|stream(?! recording))|livestream(?! has ended)|not started yet|premieres? (in|will)|not (currently )?live|is offline/i,
 };
 const FALLBACK_REASONS = {
   source_unreachable:
     /timed out|connection (reset|refused|aborted)|closed connection|urlopen error|\bSSL|unable to (download|connect)|IncompleteRead|(Transport|Proxy)Error/i,
   no_video: /no (video|media)|not a video|does not (contain|have) (a|any) video/i,
   not_found:
-    /removed|deleted|unavailable|(not|no longer) available|not (be )?found|(not|n't) exist|terminated|expired/i,
+    /removed|deleted|unavailable|(not|no longer) available|not (be )?found|(not|n't|no longer) exist|terminated|suspended|has ended|expired/i,
 };
 const REASON_BY_PROXY_STATUS = {
   [PROXY_STATUS.deniedHost]: 'denied',

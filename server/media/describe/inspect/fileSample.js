@@ -21,7 +21,7 @@ export function fetchFileHead({ network, stream, signal }) {
 }
 
 /** Writes up to about `maxBytes` from the start. Keeps what has arrived when the transfer fails. */
-async function downloadPrefix({ file, maxBytes, network, stream, signal }) {
+export async function downloadPrefix({ file, maxBytes, network, stream, signal }) {
   let byteCount = 0;
   try {
     const response = await network.request({ ...stream, signal });
@@ -64,11 +64,28 @@ async function loadRanges({ head, needsFrames, ...source }) {
   }
   // These demuxers would scan a gap byte by byte, so the tail directly follows the head.
   const tailStart = Math.floor((totalBytes - TAIL_BYTES) / BLOCK_BYTES) * BLOCK_BYTES;
-  await Promise.all([
+  const loads = [
     copy.loadRange(0, HEAD_BYTES),
     copy.loadRange(tailStart, totalBytes, HEAD_BYTES - tailStart),
-  ]);
+  ];
+  // A failure of one must not return while the other writes to the file.
+  await Promise.allSettled(loads);
+  await Promise.all(loads);
   return { coverage: 'ends', totalBytes };
+}
+
+/** One request still works on a site that shortens ranges or allows few connections. */
+async function loadSample({ needsFrames, ...source }) {
+  const { bytes, totalBytes, supportsRanges } = source.head;
+  const canLoadRanges = totalBytes === bytes.length || (supportsRanges && totalBytes);
+  if (!canLoadRanges) return loadSequentially(source);
+  try {
+    return await loadRanges({ ...source, needsFrames });
+  } catch (error) {
+    if (source.signal.aborted || error.code !== 'server_error') throw error;
+    await source.file.truncate(bytes.length);
+    return loadSequentially(source);
+  }
 }
 
 /**
@@ -84,12 +101,7 @@ export async function writeFileSample({ network, stream, head, filePath, needsFr
   const file = await open(filePath, 'w+');
   try {
     await file.write(head.bytes);
-    const source = { file, head, network, signal, stream };
-    const canLoadRanges =
-      head.totalBytes === head.bytes.length || (head.supportsRanges && head.totalBytes);
-    const sample = canLoadRanges
-      ? await loadRanges({ ...source, needsFrames })
-      : await loadSequentially(source);
+    const sample = await loadSample({ file, head, network, signal, stream, needsFrames });
     return { ...sample, sampleBytes: (await file.stat()).size };
   } finally {
     await file.close();

@@ -2,22 +2,14 @@ import { createSourceError } from '../../../network/sourceErrors.js';
 import { isMediaFile } from '../direct/detectContent.js';
 import { readManifestFormats } from '../direct/readManifestFormats.js';
 import { needsProbe } from '../format.js';
-import { fetchFileHead, writeFileSample } from './fileSample.js';
+import { fetchFileHead } from './fileSample.js';
+import { assertNotLive } from './liveStream.js';
 import { measureAudioTrack, measureDuration, measureMediaBytes } from './measureSample.js';
-import { assertUnencrypted, probeSample } from './probeSample.js';
-import { runWithScratchFile } from './scratchFile.js';
+import { probeFile } from './probeFile.js';
+import { assertUnencrypted } from './probeSample.js';
 
 function isStillImage({ container, audio, packets }, { coverage }) {
   return container.endsWith('_pipe') || (coverage === 'whole' && !audio && packets.length === 1);
-}
-
-function probeFile({ stream, head, context, signal }) {
-  const { network, scratchDirectory } = context;
-  return runWithScratchFile(scratchDirectory, async (filePath) => {
-    const sample = await writeFileSample({ network, stream, head, filePath, signal });
-    const listsPackets = ['whole', 'ends', 'head'].includes(sample.coverage);
-    return { sample, probe: await probeSample({ filePath, listsPackets, context }) };
-  });
 }
 
 /** Inspects a format that is one file. Returns several if the file turns out to be a manifest. */
@@ -39,7 +31,11 @@ export async function inspectFile({ format, context, signal }) {
   const hasStatedDuration = format.durationSec || format.manifestUrl;
   if (head.totalBytes && hasStatedDuration && !needsProbe(format)) return inspectedFormat;
 
-  const { sample, probe } = await probeFile({ stream, head, context, signal });
+  const mayBeLive = !head.totalBytes && !hasStatedDuration;
+  const [{ sample, probe }] = await Promise.all([
+    probeFile({ stream, head, context, signal }),
+    mayBeLive && assertNotLive({ stream, context, signal }),
+  ]);
   if (probe ? isStillImage(probe, sample) : !isMediaFile(head.bytes)) {
     throw createSourceError('no_video', 'The file is not a video.');
   }

@@ -3,6 +3,7 @@ import { createSourceError } from '../../../network/sourceErrors.js';
 import { isTransportStream, TS_PACKET_BYTES } from '../../tools/transportStream.js';
 import { needsProbe } from '../format.js';
 import { measureAudioTrack, measureMediaBytes } from './measureSample.js';
+import { hasNullPackets, subtractNullPackets } from './nullPackets.js';
 import { assertUnencrypted, probeSample } from './probeSample.js';
 import { runWithScratchFile } from './scratchFile.js';
 import { fetchInitSegment, fetchSegmentHead, listSegments } from './segmentSample.js';
@@ -13,7 +14,6 @@ const SAMPLE_BYTES = 1024 * TS_PACKET_BYTES;
 const TYPICAL_TS_MEDIA_SHARE = 0.96;
 // Below this rate, the padding of each frame to whole packets makes the share much smaller.
 const MIN_TYPICAL_TS_BYTES_PER_SEC = 75_000;
-const TS_NULL_PACKET_START = Buffer.from('471fff10ffffffff', 'hex');
 
 async function fetchSample({ format, segment, ...source }) {
   const needsMediaData = needsProbe(format) || !segment.initSegment;
@@ -29,19 +29,21 @@ async function fetchSample({ format, segment, ...source }) {
 }
 
 /** Prefers the middle segment, because the first is often an intro or an advertisement. */
-async function fetchTypicalSample({ segments, ...options }) {
+async function fetchTypicalSample({ segments, pendingTotalBytes, ...options }) {
   const middleIndex = Math.floor((segments.length - 1) / 2);
   try {
     return await fetchSample({ ...options, segment: segments[middleIndex] });
   } catch (error) {
     if (error.code === 'protected_content') throw error;
+    // Measuring may have taken all the connections that the site allows.
+    await pendingTotalBytes;
     return fetchSample({ ...options, segment: segments.at(middleIndex === 0 ? -1 : 0) });
   }
 }
 
 function hasUnusualTsOverhead(bytes, bytesPerSec) {
   if (!isTransportStream(bytes)) return false;
-  return bytesPerSec < MIN_TYPICAL_TS_BYTES_PER_SEC || bytes.includes(TS_NULL_PACKET_START);
+  return bytesPerSec < MIN_TYPICAL_TS_BYTES_PER_SEC || hasNullPackets(bytes);
 }
 
 function probeBytes(bytes, context) {
@@ -54,6 +56,20 @@ function probeBytes(bytes, context) {
 async function sampleSegments({ context, ...options }) {
   const bytes = await fetchTypicalSample(options);
   return { bytes, probe: needsProbe(options.format) ? await probeBytes(bytes, context) : null };
+}
+
+/** Resolves to the `{sampleBytes, totalBytes}` from which the media size is extrapolated. */
+async function measureUsedBytes({ bytes, totalBytes, segments, stream, ...source }) {
+  if (!totalBytes || segments[0].key || !hasNullPackets(bytes)) {
+    return { sampleBytes: bytes.length, totalBytes };
+  }
+  function locateRange(position) {
+    const fractionalIndex = position * segments.length;
+    const { url, byteRange } = segments[Math.floor(fractionalIndex)];
+    const offsetInSegment = Math.floor(((fractionalIndex % 1) * totalBytes) / segments.length);
+    return { stream: { ...stream, url }, offset: (byteRange?.offset ?? 0) + offsetInSegment };
+  }
+  return subtractNullPackets({ ...source, bytes, totalBytes, locateRange });
 }
 
 function readProbedFields({ probe, sampleBytes, totalBytes, durationSec }) {
@@ -77,19 +93,25 @@ export async function inspectSegments({ format, context, signal }) {
   if (segments.length === 0) throw createSourceError('no_video', 'The format has no segments.');
 
   const source = { network, segments, signal, stream: { ...stream, cookies } };
-  const [{ bytes, probe: trackProbe }, totalBytes] = await Promise.all([
-    sampleSegments({ ...source, format, context }),
-    estimateSegmentBytes({ ...source, trackType: format.video ? 'video' : 'audio' }),
-  ]);
+  const trackType = format.video ? 'video' : 'audio';
+  const pendingTotalBytes = estimateSegmentBytes({ ...source, trackType });
+  const { bytes, probe: trackProbe } = await sampleSegments({
+    ...source,
+    format,
+    context,
+    pendingTotalBytes,
+  });
+  const totalBytes = await pendingTotalBytes;
   const durationSec = listing.durationSec || format.durationSec;
   const mediaShare = isTransportStream(bytes) ? TYPICAL_TS_MEDIA_SHARE : 1;
   const needsOverheadProbe = !trackProbe && hasUnusualTsOverhead(bytes, totalBytes / durationSec);
   const probe = needsOverheadProbe ? await probeBytes(bytes, context) : trackProbe;
+  const usedBytes = await measureUsedBytes({ ...source, bytes, totalBytes });
   return {
     ...format,
     durationSec,
     mediaBytes: totalBytes && totalBytes * mediaShare,
-    ...readProbedFields({ probe, sampleBytes: bytes.length, totalBytes, durationSec }),
+    ...readProbedFields({ ...usedBytes, probe, durationSec }),
     isInspected: true,
   };
 }

@@ -1,10 +1,10 @@
 // Derives a file's duration and size from a probed sample of it.
+import { TYPICAL_FRAME_RATE } from '../../finish/compatibility.js';
 import { AAC_FRAMES_PER_SEC, INDEX_BYTES } from '../options/estimateOutput.js';
 
 /** The share of an MPEG-TS packet that follows its header. */
 const TS_PAYLOAD_SHARE = 184 / 188;
 const MAX_FRAME_DURATION_SEC = 600;
-const TYPICAL_FRAME_RATE = 30;
 
 function listPackets({ packets }, track) {
   return packets.filter(({ trackIndex }) => trackIndex === track?.index);
@@ -18,7 +18,8 @@ function listTracks({ video, audio }) {
   return [video, audio].filter(Boolean);
 }
 
-function measureTimeSpan(probe) {
+/** The time from the first packet of the sample to the end of the last, or null. */
+export function measureTimeSpan(probe) {
   const packets = listTracks(probe)
     .flatMap((track) => listPackets(probe, track))
     // AVI stores no presentation times.

@@ -1,4 +1,5 @@
 import { createDecipheriv } from 'node:crypto';
+import { measureImagePrefix } from '../../hls/imagePrefix.js';
 import { convertMediaPlaylist, loadMediaPlaylist } from '../../hls/mediaPlaylist.js';
 import { MAX_SEGMENT_COUNT } from '../../hls/parsePlaylist.js';
 import { fetchSegmentKey } from '../../hls/segmentKey.js';
@@ -47,7 +48,7 @@ export async function fetchSegmentHead({ network, stream, segment, maxBytes, sig
   ]);
   return key
     ? decrypt({ bytes, key, iv: segment.key.iv, isWhole: bytes.length < maxBytes })
-    : bytes;
+    : bytes.subarray(measureImagePrefix(bytes));
 }
 
 /** The bytes of the init segment of `segment`; empty if it has none. */

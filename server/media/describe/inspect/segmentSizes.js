@@ -1,6 +1,7 @@
 import pMap from 'p-map';
 import { discardBody } from '../../../network/responseBody.js';
 import { requestRange } from '../fetchRange.js';
+import { listEvenPositions } from './evenPositions.js';
 
 // Audio has a nearly constant bit rate.
 const MAX_MEASURED_SEGMENTS = { video: 64, audio: 8 };
@@ -8,22 +9,17 @@ const CONNECTION_COUNT = 32;
 // A segment without a stated length has to be downloaded to be measured.
 const MAX_DOWNLOADED_SEGMENTS = 16;
 const MIN_MEASURED_SEGMENTS = 8;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+const MAX_RETRIED_SEGMENTS = 16;
 
 function sum(numbers) {
   return numbers.reduce((total, number) => total + number, 0);
 }
 
-/**
- * Takes one segment from each of `count` equal intervals. The position within the interval varies,
- * so that a bit rate that rises and falls periodically does not bias the result.
- */
 function selectEvenly(segments, count) {
   if (segments.length <= count) return segments;
-  return Array.from({ length: count }, (_, index) => {
-    const position = (index + ((index * GOLDEN_RATIO) % 1)) / count;
-    return segments[Math.floor(position * segments.length)];
-  });
+  return listEvenPositions(count).map(
+    (position) => segments[Math.floor(position * segments.length)],
+  );
 }
 
 async function measureSegment({ network, stream, segment, mayDownload, signal }) {
@@ -49,18 +45,20 @@ export async function estimateSegmentBytes({ segments, trackType, ...source }) {
   const isListed = segments.every(({ byteRange }) => byteRange);
   const selection = isListed ? segments : selectEvenly(segments, MAX_MEASURED_SEGMENTS[trackType]);
   const downloadable = new Set(selectEvenly(selection, MAX_DOWNLOADED_SEGMENTS));
-  const sizes = await pMap(
-    selection,
-    // A segment that fails here is retried, and reported, when the video is fetched.
-    (segment) =>
-      measureSegment({ ...source, segment, mayDownload: downloadable.has(segment) }).catch(
-        () => null,
-      ),
-    { concurrency: CONNECTION_COUNT },
-  );
+  const sizes = new Map();
+  const recordSize = (segment) =>
+    measureSegment({ ...source, segment, mayDownload: downloadable.has(segment) })
+      .then((sizeBytes) => sizes.set(segment, sizeBytes))
+      // A segment that fails here is retried, and reported, when the video is fetched.
+      .catch(() => {});
+  await pMap(selection, recordSize, { concurrency: CONNECTION_COUNT });
+  // A site that allows few connections has refused most of those requests.
+  const failedSegments = selection.filter((segment) => !sizes.has(segment));
+  await pMap(selectEvenly(failedSegments, MAX_RETRIED_SEGMENTS), recordSize, { concurrency: 1 });
 
-  const measuredSegments = selection.filter((_, index) => sizes[index]);
+  const measuredSegments = selection.filter((segment) => sizes.get(segment));
   if (measuredSegments.length < Math.min(MIN_MEASURED_SEGMENTS, selection.length / 2)) return null;
   const getWeight = (segment) => segment.durationSec || 1;
-  return (sum(sizes) * sum(segments.map(getWeight))) / sum(measuredSegments.map(getWeight));
+  const measuredBytes = sum([...sizes.values()]);
+  return (measuredBytes * sum(segments.map(getWeight))) / sum(measuredSegments.map(getWeight));
 }

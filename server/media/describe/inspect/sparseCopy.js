@@ -1,4 +1,5 @@
 import pMap from 'p-map';
+import { createSourceError } from '../../../network/sourceErrors.js';
 import { fetchRange } from '../fetchRange.js';
 
 export const BLOCK_BYTES = 128 * 1024;
@@ -20,11 +21,18 @@ export function createSparseCopy({ file, totalBytes, network, stream, signal }) 
       const offset = block * BLOCK_BYTES;
       const length = Math.min(BLOCK_BYTES, totalBytes - offset);
       const { bytes } = await fetchRange({ network, stream, offset, length, signal });
+      if (bytes.length < length) {
+        throw createSourceError('damaged', `The range has ${bytes.length} of ${length} bytes.`);
+      }
       await file.write(bytes, 0, bytes.length, offset + shiftBytes);
       loadedBlocks.add(block);
     };
     const missingBlocks = blocks.filter((block) => !loadedBlocks.has(block));
-    await pMap(missingBlocks, loadBlock, { concurrency: CONNECTION_COUNT });
+    // After a failure, no request may still write to `file` or hold one of the site's connections.
+    const options = { concurrency: CONNECTION_COUNT, stopOnError: false };
+    await pMap(missingBlocks, loadBlock, options).catch(({ errors }) => {
+      throw errors[0];
+    });
   }
 
   return { file, totalBytes, loadRange };

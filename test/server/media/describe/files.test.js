@@ -118,6 +118,15 @@ test('reports an unknown size when nothing indicates it', async () => {
   assert.deepEqual([options[0].available, options[0].sizeBytes], [true, 0]);
 });
 
+for (const container of ['-f mpegts', '-f flv -flvflags no_duration_filesize']) {
+  test(`refuses an endless response made with ${container} as live`, async () => {
+    const filePath = await generateLargeClip(`-t 2 -c copy ${container} clip.ts`);
+    const { url } = source.mountFile(filePath, ({ response, body }) => response.write(body));
+    const { describeVideo } = await createTestMedia({ limits: { liveObservationMs: 2000 } });
+    await assert.rejects(describeVideo({ url }), { reason: 'live' });
+  });
+}
+
 const REFUSED_FILES = {
   'an audio file': { command: `${buildToneInput()} ${AAC} clip.mp4`, reason: 'no_video' },
   'an audio file with cover art': {

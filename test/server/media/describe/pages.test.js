@@ -3,10 +3,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inspect } from 'node:util';
 import { waitUntil } from '../../../support/waitUntil.js';
-import { buildToneInput, generateClip } from '../support/generateClip.js';
+import { buildToneInput, generateClip, H264 } from '../support/generateClip.js';
 import { listProcesses } from '../support/listProcesses.js';
 import { sendBody, startSourceServer } from '../support/startSourceServer.js';
-import { AAC, generateLadder, generateSmallClip } from './support/clips.js';
+import { AAC, generateLadder, generateSmallClip, INPUTS } from './support/clips.js';
 import { BILINGUAL_MASTER, DRM_MASTER } from './support/playlists.js';
 import { neverRespond, redirectTo, renderVideoPage, respondWith } from './support/routes.js';
 import { listHeights, startTestMedia } from './support/startTestMedia.js';
@@ -70,6 +70,34 @@ test('offers the representations of a DASH manifest with its first language', as
 test('takes the default audio rendition of an embedded HLS playlist', async () => {
   const { options } = await describePage(['master.m3u8'], { 'master.m3u8': BILINGUAL_MASTER });
   assert.match(options[0].plans[0].audio.url, /media_2\.m3u8$/);
+});
+
+test('describes a video in an iframe under the title of the outer page', async () => {
+  const { title, options } = await describePage([], {
+    'page.html': '<title>Walk &amp; talk</title><iframe src="player.html"></iframe>',
+    'player.html': renderVideoPage('Player', clipUrl),
+  });
+  assert.deepEqual([title, options[0].height], ['Walk & talk', 90]);
+});
+
+test('refuses a page whose iframe is the page itself', async () => {
+  const routes = { 'page.html': '<html><iframe src="page.html"></iframe></html>' };
+  await assert.rejects(describePage([], routes), { code: 'unsupported_site' });
+});
+
+test('describes an embedded HLS playlist that requires a Referer', async () => {
+  const requireReferer = (exchange) =>
+    exchange.request.headers.referer
+      ? sendBody(exchange, exchange.body)
+      : respondWith(403)(exchange);
+  const description = await describePage(['master.m3u8'], { '*': requireReferer });
+  assert.deepEqual(listHeights(description), [720, 720, 360]);
+});
+
+test('describes an embedded DASH manifest that lists byte ranges', async () => {
+  const manifestPath = await generateClip(`${INPUTS} ${H264} ${AAC} -single_file 1 clip.mpd`);
+  const description = await describePage([source.mountFile(manifestPath).url]);
+  assert.deepEqual(listHeights(description), [90, 90, 90]);
 });
 
 test('refuses DASH with ContentProtection', async () => {

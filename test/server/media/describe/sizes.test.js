@@ -5,7 +5,14 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { buildPictureInput, buildToneInput, generateClip, H264 } from '../support/generateClip.js';
 import { AAC, generateLadder, generateLargeClip, HLS } from './support/clips.js';
-import { sendIgnoringRange, sendWithoutLength } from './support/routes.js';
+import {
+  createSizeRequestThrottle,
+  sendCompressed,
+  sendIgnoringRange,
+  sendSegmentsAfterImage,
+  sendShortRanges,
+  sendWithoutLength,
+} from './support/routes.js';
 import { startTestMedia } from './support/startTestMedia.js';
 
 const { source, media, scratchDirectory } = await startTestMedia();
@@ -14,6 +21,7 @@ const durationSec = 4;
 const INPUTS = `${buildPictureInput({ durationSec, size: '320x180' })} ${buildToneInput({ durationSec })}`;
 // One noisy second makes the peak rate, which manifests declare, far exceed the average.
 const VARIABLE_RATE = `-vf noise=alls=60:allf=t:enable='gt(t,3)' ${H264} ${AAC}`;
+const BLACK_INTRO = `-vf drawbox=t=fill:enable='lt(t,4)' ${H264} -b:v 1500k -maxrate 1500k -bufsize 750k -c:a copy`;
 const VP9 = '-c:v libvpx-vp9 -deadline realtime -cpu-used 8 -b:v 150k -c:a libopus';
 
 const encodeClip = (outputOptions) => generateClip(`${INPUTS} ${outputOptions}`);
@@ -43,6 +51,13 @@ const SOURCES = {
   'converted WebM': () => encodeClip(`${VP9} clip.webm`),
   'converted FLV': () => encodeClip('-c:v flv -c:a mp3 -ar 44100 clip.flv'),
   'a sampled MPEG-TS file': () => generateLargeClip('-c copy clip.ts'),
+  'constant-rate MPEG-TS with a black intro': () =>
+    generateLargeClip(`${BLACK_INTRO} -muxrate 2000k clip.ts`),
+  'constant-rate HLS with a black intro': async () => {
+    const segmenter = '-f segment -segment_format_options muxrate=2000k -segment_list clip.m3u8';
+    const segmentPath = await generateLargeClip(`${BLACK_INTRO} ${segmenter} %d.ts`);
+    return path.join(path.dirname(segmentPath), 'clip.m3u8');
+  },
   'a sampled Matroska file with two surround tracks': () =>
     generateLargeClip('-map 0:v -map 0:a -map 0:a -c:v copy -c:a ac3 -ac 6 -b:a 640k clip.mkv'),
   'variable-rate HLS': () => encodeClip(`${VARIABLE_RATE} ${HLS} clip.m3u8`),
@@ -71,8 +86,16 @@ test('the size shown is within 10% for a lower quality with separate audio', asy
 for (const [name, route] of Object.entries({
   'ignores Range': sendIgnoringRange,
   'gives no length': sendWithoutLength,
+  'compresses every response': sendCompressed,
+  'disguises segments as images': sendSegmentsAfterImage,
+  'throttles parallel requests': createSizeRequestThrottle(),
 })) {
   test(`the size shown is within 10% for HLS on a site that ${name}`, async () => {
     await assertSizeWithinTolerance({ filePath: await SOURCES['variable-rate HLS'](), route });
   });
 }
+
+test('the size shown is within 10% for a file on a site that shortens ranges', async () => {
+  const filePath = await encodeClip(`${VARIABLE_RATE} clip.mkv`);
+  await assertSizeWithinTolerance({ filePath, route: sendShortRanges });
+});

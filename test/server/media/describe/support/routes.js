@@ -1,4 +1,5 @@
 // Route handlers and page bodies for `startSourceServer`.
+import { gzipSync } from 'node:zlib';
 import { renderPage } from '../../../../../dev/site/pages.js';
 import { sendBody } from '../../support/startSourceServer.js';
 
@@ -16,6 +17,37 @@ export function sendIgnoringRange(exchange) {
 
 export function sendWithoutLength({ response, body }) {
   response.writeHead(200, { 'transfer-encoding': 'chunked' }).end(body);
+}
+
+/** Shortens every range to at most 50,000 bytes. */
+export function sendShortRanges(exchange) {
+  const { headers } = exchange.request;
+  headers.range &&= headers.range.replace(
+    /(\d+)-(\d+)/,
+    (_match, first, last) => `${first}-${Math.min(last, Number(first) + 49_999)}`,
+  );
+  sendBody(exchange, exchange.body);
+}
+
+/** Refuses the first request for each size, like a site whose connections are all in use. */
+export function createSizeRequestThrottle() {
+  const refusedNames = new Set();
+  return (exchange) => {
+    const { request, name, body } = exchange;
+    if (request.headers.range !== 'bytes=0-0' || refusedNames.has(name))
+      return sendBody(exchange, body);
+    refusedNames.add(name);
+    return respondWith(429)(exchange);
+  };
+}
+
+export function sendCompressed(exchange) {
+  sendBody(exchange, gzipSync(exchange.body), { headers: { 'content-encoding': 'gzip' } });
+}
+
+export function sendSegmentsAfterImage(exchange) {
+  const prefix = Buffer.from(exchange.name.endsWith('.ts') ? '\x89PNG'.padEnd(70) : '', 'latin1');
+  sendBody(exchange, Buffer.concat([prefix, exchange.body]));
 }
 
 export function neverRespond() {}
