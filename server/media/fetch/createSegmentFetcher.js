@@ -3,6 +3,8 @@ import { createSourceError } from '../../network/sourceErrors.js';
 import { fetchSegmentKey } from '../hls/segmentKey.js';
 import { assertContentRange, createRangeFilter } from './byteRanges.js';
 import { createHeadTap } from './createHeadTap.js';
+import { downloadFile } from './downloadFile.js';
+import { GrowingFile } from './GrowingFile.js';
 import { inspectSegment } from './inspectSegment.js';
 
 function createRangeStage(response, byteRange) {
@@ -37,23 +39,37 @@ export function createSegmentFetcher({ session, headers, cookies }) {
     return keysByUrl.get(url);
   }
 
-  return async function fetchSegment({ url, byteRange, key, durationSec }, { onHead, ...options }) {
+  async function fetchInOneRequest({ url, byteRange, key, durationSec }, { onHead, ...options }) {
+    const keyBytes = key && (await getKey(key.url));
+    return session.fetchPiece({
+      ...options,
+      position: options.getPosition(0),
+      resource: { url, headers, cookies },
+      byteRange,
+      handleResponse: (response) => [
+        ...(byteRange ? [createRangeStage(response, byteRange)] : []),
+        ...(key ? [createDecryptionStage(keyBytes, key.iv)] : []),
+        ...(onHead ? [createHeadTap(onHead)] : []),
+      ],
+      // Without a duration it is an init segment or an arbitrary slice of a file.
+      inspectFile: durationSec
+        ? (filePath) => inspectSegment({ filePath, durationSec, signal })
+        : undefined,
+    });
+  }
+
+  async function fetchInRanges({ url, durationSec }, { onHead = () => {}, ...options }) {
+    const filePath = session.createFilePath();
+    const file = new GrowingFile(filePath);
+    await downloadFile({ ...options, session, stream: { url, headers, cookies }, file, onHead });
+    return { filePath, ...(await inspectSegment({ filePath, durationSec, signal })) };
+  }
+
+  return async function fetchSegment(segment, options) {
+    const isPlainFile = segment.durationSec && !segment.byteRange && !segment.key;
+    const fetchBytes = options.usesRanges && isPlainFile ? fetchInRanges : fetchInOneRequest;
     try {
-      const keyBytes = key && (await getKey(key.url));
-      return await session.fetchPiece({
-        ...options,
-        resource: { url, headers, cookies },
-        byteRange,
-        handleResponse: (response) => [
-          ...(byteRange ? [createRangeStage(response, byteRange)] : []),
-          ...(key ? [createDecryptionStage(keyBytes, key.iv)] : []),
-          ...(onHead ? [createHeadTap(onHead)] : []),
-        ],
-        // Without a duration it is an init segment or an arbitrary slice of a file.
-        inspectFile: durationSec
-          ? (filePath) => inspectSegment({ filePath, durationSec, signal })
-          : undefined,
-      });
+      return await fetchBytes(segment, options);
     } catch (cause) {
       if (cause.reason !== 'not_found') throw cause;
       throw createSourceError('damaged', 'A segment or its key is missing.', { cause });

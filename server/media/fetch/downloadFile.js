@@ -8,14 +8,17 @@ import { MAX_CONNECTIONS, PIECE_WINDOW } from './createConnectionQueue.js';
 import { createHeadTap } from './createHeadTap.js';
 import { createPieceProgress } from './createPieceProgress.js';
 
-const MIN_PIECE_BYTES = 256 * 1024;
+const FIRST_PIECE_BYTES = 256 * 1024;
+// A smaller piece is not split further, because its request's latency would outweigh the gain.
+const SMALL_PIECE_BYTES = 512 * 1024;
 const MAX_PIECE_BYTES = 2 * 1024 ** 2;
 
 /** Splits the bytes from `start` so that every connection gets the same number of pieces. */
 function splitIntoRanges({ start, totalBytes, maxPieceBytes }) {
-  const bytesPerConnection = (totalBytes - start) / MAX_CONNECTIONS;
-  const evenBytes = Math.ceil(bytesPerConnection / Math.ceil(bytesPerConnection / maxPieceBytes));
-  const pieceBytes = Math.min(Math.max(evenBytes, MIN_PIECE_BYTES), maxPieceBytes);
+  const byteCount = totalBytes - start;
+  const roundCount = Math.ceil(byteCount / (MAX_CONNECTIONS * maxPieceBytes));
+  const smallPieceCount = Math.ceil(byteCount / Math.min(SMALL_PIECE_BYTES, maxPieceBytes));
+  const pieceBytes = Math.ceil(byteCount / Math.min(roundCount * MAX_CONNECTIONS, smallPieceCount));
   const byteRanges = [];
   for (let offset = start; offset < totalBytes; offset += pieceBytes) {
     byteRanges.push({ offset, length: Math.min(pieceBytes, totalBytes - offset) });
@@ -74,12 +77,12 @@ function startFirstPiece({ session, stream, byteRange, expectedBytes, onHead, tr
   });
 }
 
-function fetchLaterRange({ session, firstResponse, byteRange, onProgress }) {
+function fetchLaterRange({ session, firstResponse, byteRange, position = 0, onProgress }) {
   const { url, requestHeaders, cookies } = firstResponse;
   return session.fetchPiece({
     resource: { url, headers: requestHeaders, cookies },
     byteRange,
-    position: byteRange.offset / parseContentRange(firstResponse).totalBytes,
+    position,
     expectedBytes: byteRange.length,
     onProgress,
     handleResponse(response) {
@@ -100,15 +103,20 @@ async function assertFirstRangeUnchanged({ session, firstResponse, file }) {
   if (!currentBytes.equals(savedBytes)) throw createChangedError();
 }
 
-/** Downloads a single file into `file`: in parallel ranges, or in one request if it has to. */
+/**
+ * Downloads a single file into `file`: in parallel ranges, or in one request if it has to.
+ * `getPosition` maps a fraction of the file to a fraction of the whole video.
+ */
 export async function downloadFile(options) {
-  const { session, stream, file, usesRanges } = options;
+  const { session, stream, file, usesRanges, getPosition = (fraction) => fraction } = options;
   const trackPiece = createPieceProgress(options.onProgress);
   const maxPieceBytes = Math.min(stream.chunkSizeBytes || Infinity, MAX_PIECE_BYTES);
   const { firstResponse, pendingPiece } = await startFirstPiece({
     ...options,
     trackPiece,
-    byteRange: usesRanges ? { offset: 0, length: Math.min(MIN_PIECE_BYTES, maxPieceBytes) } : null,
+    byteRange: usesRanges
+      ? { offset: 0, length: Math.min(FIRST_PIECE_BYTES, maxPieceBytes) }
+      : null,
   });
   const firstRange = parseContentRange(firstResponse);
   if (!firstRange) {
@@ -121,7 +129,8 @@ export async function downloadFile(options) {
   function getPiece(byteRange) {
     if (byteRange === firstRange) return pendingPiece;
     const onProgress = trackPiece(byteRange.length / totalBytes);
-    return fetchLaterRange({ session, firstResponse, byteRange, onProgress });
+    const position = getPosition(byteRange.offset / totalBytes);
+    return fetchLaterRange({ session, firstResponse, byteRange, position, onProgress });
   }
   for await (const piece of pMapIterable(byteRanges, getPiece, PIECE_WINDOW)) {
     await file.appendPiece(piece.filePath);

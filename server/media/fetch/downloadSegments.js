@@ -1,10 +1,12 @@
 import { pMapIterable } from 'p-map';
-import { PIECE_WINDOW } from './createConnectionQueue.js';
+import { MAX_CONNECTIONS, PIECE_WINDOW } from './createConnectionQueue.js';
 import { createPieceProgress } from './createPieceProgress.js';
 import { createSegmentFetcher } from './createSegmentFetcher.js';
 import { GrowingFile } from './GrowingFile.js';
 import { listSegments } from './listSegments.js';
 import { assertSegmentFollows } from './segmentOrder.js';
+
+const MIN_SPLIT_SEGMENT_BYTES = 1024 ** 2;
 
 /** One listener for the init segment, if any, and one for the first media segment. */
 function createHeadListeners(segments, onHead) {
@@ -20,6 +22,7 @@ export async function downloadSegments({
   session,
   stream,
   file,
+  usesRanges,
   expectedBytes,
   onHead,
   onProgress,
@@ -29,12 +32,17 @@ export async function downloadSegments({
   const trackPiece = createPieceProgress(onProgress);
   const isSinglePeriod = !segments.some((segment) => segment.startsNewPeriod);
   const headListeners = isSinglePeriod ? createHeadListeners(segments, onHead) : [];
+  const segmentBytes = expectedBytes / segments.length;
+  // One request for each of a few large segments would leave connections idle.
+  const hasFewLargeSegments =
+    segments.length < MAX_CONNECTIONS && segmentBytes >= MIN_SPLIT_SEGMENT_BYTES;
 
   async function fetchPiece(segment, index) {
     const options = {
-      position: index / segments.length,
+      getPosition: (fraction) => (index + fraction) / segments.length,
+      usesRanges: usesRanges && hasFewLargeSegments,
       onHead: headListeners[index],
-      expectedBytes: expectedBytes / segments.length,
+      expectedBytes: segmentBytes,
       onProgress: trackPiece(1 / segments.length),
     };
     return { segment, piece: await fetchSegment(segment, options) };
