@@ -19,15 +19,8 @@ function findMediaOffset(head) {
 }
 
 /** Resolves to the probe of an incomplete file, or to null if it lacks some track's parameters. */
-async function probePrefix(filePath, signal) {
-  // Seeking would take ffprobe to fragments that have not arrived.
-  const inputOptions = ['-seekable', '0'];
-  const probe = await probeMedia({
-    filePath,
-    inputOptions,
-    packetIntervals: FIRST_PACKETS,
-    signal,
-  });
+async function probePrefix(options) {
+  const probe = await probeMedia({ ...options, packetIntervals: FIRST_PACKETS });
   if (!probe || probe.isEncrypted) return probe;
 
   const { video, audio, container } = probe;
@@ -41,19 +34,25 @@ async function probePrefix(filePath, signal) {
 }
 
 async function probePartialDownload({ head: pendingHead, file }, signal) {
-  const head = await pendingHead;
+  const headPath = `${file.filePath}-head`;
+  const fileWritten = pendingHead.then((bytes) => writeFile(headPath, bytes ?? ''));
+  const [head, headProbe] = await Promise.all([
+    pendingHead,
+    probePrefix({ filePath: headPath, fileWritten, signal }),
+    fileWritten,
+  ]);
   const mediaOffset = head && findMediaOffset(head);
   if (mediaOffset === null) return null;
 
-  let probe = null;
-  if (mediaOffset < head.length) {
-    const headPath = `${file.filePath}-head`;
-    await writeFile(headPath, head);
-    probe = await probePrefix(headPath, signal);
-  }
+  let probe = mediaOffset < head.length ? headProbe : null;
   if (!probe) {
     await file.waitForBytes(mediaOffset + SECOND_PROBE_BYTES, signal);
-    probe = await probePrefix(file.filePath, signal);
+    // Seeking would take ffprobe to fragments that have not arrived.
+    probe = await probePrefix({
+      filePath: file.filePath,
+      inputOptions: ['-seekable', '0'],
+      signal,
+    });
   }
   const isPipeable = PIPEABLE_CONTAINERS.includes(probe?.container) && !hasIsoPcm(probe);
   return isPipeable ? { probe, growingFile: file } : null;

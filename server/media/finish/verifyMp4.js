@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { probeMedia } from '../tools/probeMedia.js';
 import { canCopyAudio, canCopyVideo } from './compatibility.js';
-import { decodeBothEnds } from './decodeBothEnds.js';
+import { canDecodeKeyframes, decodeFrames, FIRST_FRAMES, LAST_FRAMES } from './decodeFrames.js';
 import { inspectMp4Structure } from './inspectMp4Structure.js';
 import { isShorterThanSource } from './sourceDuration.js';
 import { findFirstPacket, getOutputStartTimes } from './sourceTimeline.js';
@@ -51,8 +51,9 @@ const CHECKS = {
   audioDelay: hasSourceAudioDelay,
   audioContinuity: hasContinuousAudio,
   duration: (facts) => !isShorterThanSource(facts),
-  decoding: ({ frameSizes }) => frameSizes !== null,
-  constantFrameSize: ({ frameSizes }) => new Set(frameSizes).size <= 1,
+  decoding: ({ frameSizes }) => !frameSizes.includes(null),
+  segments: ({ areSegmentsMatching }) => areSegmentsMatching,
+  constantFrameSize: ({ frameSizes }) => new Set(frameSizes.filter(Boolean)).size <= 1,
   title: ({ output, tags }) => (output.title ?? '') === tags.title,
   date: ({ output, tags }) => Math.abs(tags.createdAt - output.createdAt) < MP4_DATE_RESOLUTION_MS,
   location: ({ structure }) => !structure.hasLocation,
@@ -68,20 +69,31 @@ async function inspectFile({ filePath, fileWritten, signal }) {
   return { ...listedDurations, sizeBytes, output, structure };
 }
 
+/** An fMP4 segment has no H.264 parameters, so only decoding reveals one of another rendition. */
+function hasMatchingSegments(source, signal) {
+  const isFragmentedH264 = source.videoInput.probe.isFragmented && source.video.codec === 'h264';
+  return !isFragmentedH264 || canDecodeKeyframes(source, signal);
+}
+
 /**
  * Checks that the file is gallery-safe and matches its `source` and `tags`. `fileWritten` resolves
  * when the file is complete, to any `manifestDurationSec` and `describedDurationSec`.
  * Resolves to the names of the `failedChecks`, the file's `sizeBytes` and its probe, `output`.
  */
-export async function verifyMp4({ source, tags, ...options }) {
-  const tasks = [inspectFile(options), decodeBothEnds(options)];
-  // A failure of one task must not return while the other's process is running.
+export async function verifyMp4({ source, tags, isSegmented, ...options }) {
+  const tasks = [
+    inspectFile(options),
+    !isSegmented || hasMatchingSegments(source, options.signal),
+    decodeFrames(FIRST_FRAMES, options),
+    decodeFrames(LAST_FRAMES, options),
+  ];
+  // A failure of one task must not return while another's process is running.
   await Promise.allSettled(tasks);
-  const [fileFacts, frameSizes] = await Promise.all(tasks);
+  const [fileFacts, areSegmentsMatching, ...frameSizes] = await Promise.all(tasks);
 
   const { sizeBytes, output } = fileFacts;
   if (!output?.video) return { failedChecks: ['videoTrack'], sizeBytes, output };
-  const facts = { ...fileFacts, source, tags, frameSizes };
+  const facts = { ...fileFacts, source, tags, areSegmentsMatching, frameSizes };
   const failedChecks = Object.keys(CHECKS).filter((name) => !CHECKS[name](facts));
   return { failedChecks, sizeBytes, output };
 }

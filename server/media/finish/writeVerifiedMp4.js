@@ -23,7 +23,15 @@ async function writeAndVerify({ job, source, encoding, durationSec }) {
   if (encoding.videoBitrate) await writing;
 
   const fileWritten = writing.then(() => getListedDurations(job));
-  const result = await verifyMp4({ filePath: outputPath, source, tags, fileWritten, signal });
+  const isSegmented = job.plan.video.delivery !== 'file';
+  const result = await verifyMp4({
+    filePath: outputPath,
+    source,
+    tags,
+    isSegmented,
+    fileWritten,
+    signal,
+  });
   if (result.output?.durationSec > MAX_VIDEO_DURATION_SEC + 0.5) {
     throw createSourceError('too_long', `The video exceeds ${MAX_VIDEO_DURATION_SEC} seconds.`);
   }

@@ -5,7 +5,7 @@ import { fetchFileHead, writeFileSample } from '../describe/inspect/fileSample.j
 import {
   fetchInitSegment,
   fetchSegmentHead,
-  listSegments,
+  loadSegmentListing,
 } from '../describe/inspect/segmentSample.js';
 
 const MAX_IMAGE_BYTES = 10 * 1024 ** 2;
@@ -35,7 +35,7 @@ export async function writeFirstFrames({ network, stream, filePath, signal }) {
     await writeFileSample({ network, stream, head, filePath, needsFrames: true, signal });
     return;
   }
-  const { segments, cookies } = await listSegments({ network, stream, signal });
+  const { segments, cookies } = await loadSegmentListing({ network, stream, signal });
   const source = { network, signal, stream: { ...stream, cookies }, segment: segments[0] };
   const parts = await Promise.all([
     fetchInitSegment(source),

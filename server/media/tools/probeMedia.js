@@ -1,3 +1,5 @@
+import { createReadStream } from 'node:fs';
+import { Readable } from 'node:stream';
 import { findBoxes, hasEncryptedTrack, readFileBox } from './mp4Boxes.js';
 import { readPackedAudioTimestamp } from './packedAudio.js';
 import { selectAudioTrack, selectVideoTrack } from './probedTracks.js';
@@ -12,16 +14,23 @@ const PACKET_ARGUMENTS = [
   'packet=stream_index,size,pts_time,dts_time,duration_time,flags',
 ];
 
-async function runFfprobe({ filePath, inputOptions, packetIntervals, signal }) {
+async function* readOnceWritten({ filePath, fileWritten }) {
+  await fileWritten;
+  yield* createReadStream(filePath);
+}
+
+async function runFfprobe({ filePath, fileWritten, inputOptions = [], packetIntervals, signal }) {
+  const input =
+    fileWritten && Readable.from(readOnceWritten({ filePath, fileWritten }), { objectMode: false });
   const args = [
     ...['-loglevel', 'error', '-print_format', 'json', '-show_format', '-show_streams'],
     ...['-show_data_hash', 'CRC32'],
     ...inputOptions,
     ...(packetIntervals ? [...PACKET_ARGUMENTS, '-read_intervals', packetIntervals] : []),
-    ...buildInputArguments(filePath),
+    ...buildInputArguments(input ? 'pipe:0' : filePath),
   ];
   try {
-    const { stdout } = await runTool('ffprobe', args, { signal });
+    const { stdout } = await runTool('ffprobe', args, { input, signal });
     return JSON.parse(stdout);
   } catch (error) {
     if (isInputRejection(error)) return null;
@@ -50,10 +59,12 @@ function parsePacket(packet) {
  * cannot read it. `container` is the demuxer's name: `mov` covers MP4, and `matroska` WebM.
  * Durations are the ones that the file declares, and can be wrong. `packets` lists those within
  * `packetIntervals`, which has the syntax of ffprobe's `-read_intervals`. `inputOptions` are
- * further ffprobe arguments.
+ * further ffprobe arguments. With `fileWritten`, ffprobe loads now and reads the file, without
+ * seeking, once that promise resolves.
  */
-export async function probeMedia({ filePath, inputOptions = [], packetIntervals, signal }) {
-  const report = await runFfprobe({ filePath, inputOptions, packetIntervals, signal });
+export async function probeMedia(options) {
+  const { filePath, signal } = options;
+  const report = await runFfprobe(options);
   const moov = await readFileBox(filePath, 'moov', signal);
   // ffprobe rejects many encrypted MP4s outright.
   if (!report && !hasEncryptedTrack(moov)) return null;

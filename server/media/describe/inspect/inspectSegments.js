@@ -6,7 +6,7 @@ import { measureAudioTrack, measureMediaBytes } from './measureSample.js';
 import { hasNullPackets, subtractNullPackets } from './nullPackets.js';
 import { assertUnencrypted, probeSample } from './probeSample.js';
 import { runWithScratchFile } from './scratchFile.js';
-import { fetchInitSegment, fetchSegmentHead, listSegments } from './segmentSample.js';
+import { fetchInitSegment, fetchSegmentHead, loadSegmentListing } from './segmentSample.js';
 import { estimateSegmentBytes } from './segmentSizes.js';
 
 // A multiple of both the MPEG-TS packet size and the AES block size.
@@ -88,7 +88,7 @@ function readProbedFields({ probe, sampleBytes, totalBytes, durationSec }) {
 export async function inspectSegments({ format, context, signal }) {
   const { network } = context;
   const { stream, prefetchedPlaylist } = format;
-  const listing = await listSegments({ network, stream, prefetchedPlaylist, signal });
+  const listing = await loadSegmentListing({ network, stream, prefetchedPlaylist, signal });
   const { segments, cookies } = listing;
   if (segments.length === 0) throw createSourceError('no_video', 'The format has no segments.');
 

@@ -20,7 +20,7 @@ function convertFragments({ fragments, cookies }) {
 }
 
 /** Returns `{segments, durationSec, cookies}` of a DASH or HLS stream. */
-export async function listSegments({ network, stream, prefetchedPlaylist, signal }) {
+export async function loadSegmentListing({ network, stream, prefetchedPlaylist, signal }) {
   if (stream.fragments) return convertFragments(stream);
   if (!prefetchedPlaylist) return loadMediaPlaylist({ network, stream, signal });
   return { ...convertMediaPlaylist(prefetchedPlaylist, stream.url), cookies: stream.cookies };

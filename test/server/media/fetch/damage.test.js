@@ -69,6 +69,14 @@ test('an mpegts segment that is truncated at a packet boundary is retried, then 
   await assertSegmentFaultFails(TS, (segments) => cutInsideFrame(segments[2]));
 });
 
+test('an fmp4 segment of another rendition is retried, then fails', async () => {
+  const directory = await generateMedia(
+    `${PICTURE} -s 96x54 -hls_time 1 -hls_playlist_type vod -hls_segment_type fmp4 v.m3u8`,
+  );
+  const foreignSegment = await readFile(path.join(directory, 'v2.m4s'));
+  await assertSegmentFaultFails(FMP4, () => foreignSegment);
+});
+
 const FILE_FORMATS = {
   'MP4 with its index first': '-movflags +faststart clip.mp4',
   'MP4 with its index last': 'clip.mp4',
