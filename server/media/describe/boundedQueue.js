@@ -6,12 +6,15 @@ export function createBoundedQueue({ name, concurrency, maxWaiting, maxWaitMs })
   const queue = new PQueue({ concurrency });
   const createBusyError = () => createSourceError('busy', `${name} is overloaded.`);
 
-  async function runTask(task, signal) {
+  /** `onStart` receives the milliseconds that the task has waited. */
+  async function runTask(task, signal, onStart) {
     if (queue.pending + queue.size >= concurrency + maxWaiting) throw createBusyError();
     const waitController = new AbortController();
     const waitTimer = setTimeout(() => waitController.abort(createBusyError()), maxWaitMs);
+    const queuedAt = performance.now();
     const startTask = () => {
       clearTimeout(waitTimer);
+      onStart?.(performance.now() - queuedAt);
       return task();
     };
     try {

@@ -1,4 +1,5 @@
 import { AppError } from '@stowreel/contract';
+import { createSourceError } from '../../network/sourceErrors.js';
 import { buildLinkKey, getSiteName } from './identity.js';
 import { createInspector } from './inspect/createInspector.js';
 import { buildOptions } from './options/buildOptions.js';
@@ -9,6 +10,8 @@ import { cleanTitle } from './titles.js';
 
 // Each attempt can take a run of yt-dlp.
 const MAX_ATTEMPTED_ITEMS = 4;
+// After this share of the timeout in one of our queues, a timeout is not the source's fault.
+const OVERLOAD_WAIT_FRACTION = 0.1;
 
 async function describeCandidate({ url, candidate: { item, loadVideo }, context }) {
   const video = await loadVideo();
@@ -44,20 +47,28 @@ async function describeLink({ url, item, context }) {
 
 /**
  * `parts` holds `network`, `runExtractor`, `scratchDirectory`, `limits` and the queues. Each call
- * passes them on as `context`, with its own `signal` and `deadlineAt`.
+ * passes them on as `context`, with its own `signal`, `deadlineAt` and `recordQueueWait`.
  */
 export function createDescriber(parts) {
   const timeoutMs = parts.limits.resolveTimeoutMs;
 
-  function describeVideo({ url, item, signal }) {
+  async function describeVideo({ url, item, signal }) {
     const deadlineAt = performance.now() + timeoutMs;
-    return runWithTimeout({ timeoutMs, signal }, (describeSignal) => {
-      const context = { ...parts, deadlineAt, signal: describeSignal };
-      return parts.describeQueue.runTask(
-        () => describeLink({ url, item, context }),
-        describeSignal,
-      );
-    });
+    let isOverloaded = false;
+    function recordQueueWait(waitMs) {
+      isOverloaded ||= waitMs > timeoutMs * OVERLOAD_WAIT_FRACTION;
+    }
+
+    try {
+      return await runWithTimeout({ timeoutMs, signal }, (describeSignal) => {
+        const context = { ...parts, deadlineAt, recordQueueWait, signal: describeSignal };
+        const task = () => describeLink({ url, item, context });
+        return parts.describeQueue.runTask(task, describeSignal, recordQueueWait);
+      });
+    } catch (error) {
+      if (error.reason !== 'source_unreachable' || !isOverloaded) throw error;
+      throw createSourceError('busy', 'Queueing left too little time.', { cause: error });
+    }
   }
 
   return { describeVideo };

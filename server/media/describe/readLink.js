@@ -44,6 +44,7 @@ export async function readLink({ url, item, context }) {
     extractorQueue.runTask(
       () => runExtractor({ ...extractorOptions, item: entryItem }),
       extractorSignal,
+      context.recordQueueWait,
     );
 
   const pendingHead = fetchLinkHead({ network, stream: { url }, signal });

@@ -24,11 +24,13 @@ function completeVideoTrack(video) {
 }
 
 /** Runs `probeMedia` on a sample and refuses what cannot be decoded. Null if it is not media. */
-export async function probeSample({ filePath, listsPackets, context: { ffmpegQueue, signal } }) {
+export async function probeSample({ filePath, listsPackets, context }) {
+  const { ffmpegQueue, signal, recordQueueWait } = context;
   const packetIntervals = listsPackets ? `%+#${MAX_PACKET_COUNT}` : undefined;
   const probe = await ffmpegQueue.runTask(
     () => probeMedia({ filePath, packetIntervals, signal }),
     signal,
+    recordQueueWait,
   );
   if (!probe) return null;
   if (probe.isEncrypted) throw createEncryptionError();

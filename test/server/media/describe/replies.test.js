@@ -192,6 +192,15 @@ test('answers busy after waiting maxQueueWaitMs for yt-dlp', async (context) => 
   await assert.rejects(Promise.race(results), { reason: 'busy' });
 });
 
+test('answers busy when waiting for yt-dlp leaves too little time', async (context) => {
+  const limits = { extractorQueue: { concurrency: 1, maxWaiting: 1 }, resolveTimeoutMs: 3000 };
+  const media = await createTestMedia({ runExtractor: runUntilAborted, limits });
+  const firstRequest = media.describeVideo({ url: pageUrl, signal: AbortSignal.timeout(1000) });
+  const delayedRequest = media.describeVideo({ url: pageUrl, signal: context.signal });
+  await assert.rejects(firstRequest, { name: 'TimeoutError' });
+  await assert.rejects(delayedRequest, { reason: 'busy' });
+});
+
 test('describes a direct file while the yt-dlp queue is full', async (context) => {
   const { media } = await fillExtractorQueue(context);
   assert.equal((await media.describeVideo({ url: clipUrl })).durationSec, 2);
