@@ -1,25 +1,20 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import send from '@fastify/send';
-import Fastify from 'fastify';
 import { runExpo } from '../../../dev/preview/runExpo.js';
+import { serveDirectory } from '../../support/serveDirectory.js';
 
 /** Exports a production build of the preview and serves it on a free port. */
 export async function servePreview() {
   const root = await mkdtemp(path.join(tmpdir(), 'stowreel-preview-'));
   await runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', root]);
 
-  const app = Fastify({ forceCloseConnections: true });
-  app.get('/*', async ({ raw, params }, reply) => {
-    const { statusCode, headers, stream } = await send(raw, `/${params['*']}`, { root });
-    return reply.code(statusCode).headers(headers).send(stream);
-  });
+  const server = await serveDirectory(root);
 
   return {
-    url: await app.listen({ host: '127.0.0.1', port: 0 }),
+    url: server.url,
     async close() {
-      await app.close();
+      await server.close();
       await rm(root, { recursive: true });
     },
   };
