@@ -22,11 +22,12 @@ export const DEFAULT_LIMITS = {
 
   databasePoolSize: 10,
   databaseQueryTimeoutMs: 12 * SECOND_MS,
-  copyJobConcurrency: 16,
+  // More would only slow each job down, and so lose more work when the worker dies.
+  copyJobConcurrency: Math.max(8, 2 * availableParallelism()),
   conversionJobConcurrency: Math.max(2, Math.floor(availableParallelism() / 2)),
   leaseDurationMs: 20 * SECOND_MS,
   heartbeatIntervalMs: SECOND_MS / 2,
   recoveryIntervalMs: 5 * SECOND_MS,
-  maxJobAttempts: 8,
+  maxJobAttempts: 12,
   sweepIntervalMs: MINUTE_MS,
 };
